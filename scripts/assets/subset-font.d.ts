@@ -1,0 +1,10 @@
+// The package ships no types.
+declare module 'subset-font' {
+  interface SubsetOptions {
+    keepFeatures?: string[];
+    noHinting?: boolean;
+  }
+
+  const subsetFont: (font: Buffer, characters: string, options?: SubsetOptions) => Promise<Buffer>;
+  export default subsetFont;
+}
