@@ -20,6 +20,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 10_000 },
+  use: { launchOptions: chromiumLaunchOptions() },
   projects: [
     { name: 'rules', testDir: 'tests/rules' },
     { name: 'functions', testDir: 'tests/functions' },
@@ -30,7 +31,6 @@ export default defineConfig({
       use: {
         baseURL: originOf('app', 'localhost'),
         viewport: { width: 360, height: 760 },
-        launchOptions: chromiumLaunchOptions(),
       },
     },
   ],

@@ -14,7 +14,7 @@ const nativeFolder = path.join(distFolder, 'native');
 const webFolder = path.join(distFolder, 'web');
 
 runCommand(async () => {
-  const env = loadSettings(projectFolder);
+  const env = loadSettings();
 
   await rm(distFolder, { recursive: true, force: true });
   await expoExport({

@@ -1,21 +1,18 @@
 import { once } from 'node:events';
-import path from 'node:path';
 
 import cors from 'cors';
 import express, { static as serveFiles } from 'express';
 
 import { LOOPBACK, PORTS } from './addresses';
-import { DEV_FOLDER } from './folders';
+import { SAMPLE_MEDIA_DIR } from '../samples/mediaPaths';
 
 import type { Message } from './inbox';
-
-const MEDIA_FOLDER = path.join(DEV_FOLDER, 'samples/media');
 
 /** Serves the sample media and the inbox. `/ready` is a 404 until `announceReady` is called. */
 export const startDevServer = async (inbox: readonly Message[]) => {
   const app = express()
     .use(cors({ exposedHeaders: ['Accept-Ranges', 'Content-Range'] }))
-    .use('/media', serveFiles(MEDIA_FOLDER, { maxAge: '1h', index: false, redirect: false }))
+    .use('/media', serveFiles(SAMPLE_MEDIA_DIR, { maxAge: '1h', index: false, redirect: false }))
     .get('/inbox', (_request, response) => response.set('Cache-Control', 'no-store').json(inbox));
   await once(app.listen(PORTS.devServer, LOOPBACK), 'listening');
 

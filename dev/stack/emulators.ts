@@ -59,6 +59,7 @@ export const startEmulators = async ({ keepData }: { keepData: boolean }): Promi
       },
     }
   );
+  output.on('line', line => line.includes('"severity":"DEBUG"') || console.log(line));
   await new Promise<void>(resolve =>
     output.on('line', line => line.includes('All emulators ready') && resolve())
   );

@@ -21,6 +21,6 @@ export const startExpo = async ({ lan }: { lan: boolean }): Promise<void> => {
     'Expo',
     ['expo', 'start', '--go', `--port=${PORTS.app}`, lan ? '--lan' : '--localhost'],
     { cwd: DEV_FOLDER, env: OFFLINE_EXPO_ENV, preferLocal: true }
-  );
+  ).on('line', console.log);
   await buildWebBundle();
 };

@@ -30,7 +30,7 @@ export const stopEverything = async (failure?: string): Promise<void> => {
 const reportDeath = (name: string) =>
   stopEverything(`${name} stopped unexpectedly, so everything else was stopped too.`);
 
-/** Starts a program that must run for as long as this one does. Prints and emits its lines. */
+/** Starts a program that must run for as long as this one does. Returns its output, by line. */
 export const supervise = (
   name: string,
   [command, ...args]: [string, ...string[]],
@@ -55,7 +55,7 @@ export const supervise = (
     child.kill();
     return exited;
   });
-  return createInterface(child.all).on('line', console.log);
+  return createInterface(child.all);
 };
 
 /** Watches a process that a supervised program started but neither watches nor always stops. */
