@@ -21,7 +21,7 @@ export interface SendCap {
 
 /** The caps that one send counts against. Each starts again at midnight UTC, 04:30 in Kabul. */
 export const todaysCaps = (phone: string, address: string): SendCap[] => {
-  const day = new Date(Date.now()).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  const day = new Date().toISOString().slice(0, 'YYYY-MM-DD'.length);
   const cap = (scope: SendCap['scope'], limit: number, ...subject: string[]): SendCap => ({
     scope,
     counter: getFirestore().doc(`sendCounts/${[day, scope, ...subject].join('_')}`),
