@@ -1,4 +1,5 @@
 import { byOrder, type CourseSlug, type Lesson, type Outline, type UnitTheme } from './catalog';
+import { COURSE_TITLES } from './courseTitles';
 
 import type { Localized } from './language';
 
@@ -21,8 +22,7 @@ export interface PathUnit {
 
 export interface CoursePath {
   slug: CourseSlug;
-  /** Null until an editor publishes the course. */
-  titles: Localized | null;
+  titles: Localized;
   houseImageUrl: string | null;
   units: PathUnit[];
   steps: Step[];
@@ -59,7 +59,7 @@ const buildPath = (
 
   return {
     slug,
-    titles: course?.titles ?? null,
+    titles: course?.titles ?? COURSE_TITLES[slug],
     houseImageUrl: course?.houseImageUrl ?? null,
     units,
     steps: units.flatMap(unit => unit.steps),

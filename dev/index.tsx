@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
+
+import { preparePage } from '@/services/device/preparePage';
+import { deviceFiles } from '@/services/files/deviceFiles';
+import { createMediaStore } from '@/services/media/mediaStore';
+
+import { App } from '../App';
+import { DEV_SERVER } from './app/devHost';
+import { overrides } from './app/overrides';
+import { SmsInbox, withInbox } from './app/SmsInbox';
+
+import type { Services } from '@/services/services';
+
+const services: Services = {
+  connect: async () => withInbox((await import('./app/emulatorBackend')).emulatorBackend),
+  media: createMediaStore(overrides.mediaBaseUrl ?? `${DEV_SERVER}/media`),
+  files: deviceFiles,
+};
+
+const DevApp = () => (
+  <View style={{ flex: 1 }}>
+    <App services={services} />
+    <SmsInbox />
+  </View>
+);
+
+// Only an export has a service worker; under Metro it would hide each edit.
+if (!__DEV__) preparePage();
+registerRootComponent(DevApp);

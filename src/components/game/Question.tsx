@@ -1,0 +1,81 @@
+import chunk from 'lodash/chunk';
+import { memo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useItemMedia } from '@/hooks/useItemMedia';
+import { useTranslator } from '@/hooks/useTranslator';
+
+import { OptionTile } from './OptionTile';
+import { PromptCard } from './PromptCard';
+import { EmptyState } from '../common/EmptyState';
+import { RetryButton } from '../common/RetryButton';
+import { Spinner } from '../common/Spinner';
+
+import type { Game, GameItem, GameOption } from '@/domain/catalog';
+
+interface QuestionProps {
+  game: Game;
+  item: GameItem;
+  /** The next question is mounted unseen, so that its files are ready when its turn comes. */
+  isShown: boolean;
+  chosenOptionId: string | null;
+  onChoose(optionId: string): void;
+  onMissing(itemId: string): void;
+}
+
+export const Question = memo(
+  ({ game, item, isShown, chosenOptionId, onChoose, onMissing }: QuestionProps) => {
+    const { t } = useTranslator();
+    const { media, hasFailed, retry } = useItemMedia(game, item, onMissing);
+
+    if (!isShown) return null;
+    if (hasFailed) {
+      return (
+        <EmptyState title={t('game.itemFailed')}>
+          <RetryButton onPress={retry} />
+        </EmptyState>
+      );
+    }
+    if (!media) {
+      return (
+        <View className="grow justify-center">
+          <Spinner />
+        </View>
+      );
+    }
+
+    const isAnswered = chosenOptionId !== null;
+    const isForListening = game.kind === 'listen_choose' && media.prompt !== null;
+    const verdictOn = ({ id }: GameOption) => {
+      if (isAnswered && id === item.correctOptionId) return 'right';
+      return id === chosenOptionId ? 'wrong' : null;
+    };
+
+    return (
+      <ScrollView testID={`item-${item.id}`} contentContainerClassName="grow gap-3 px-4 pb-3 pt-1">
+        <PromptCard
+          text={isForListening ? null : item.promptText}
+          sound={media.prompt}
+          wasMissed={isAnswered && chosenOptionId !== item.correctOptionId}
+        />
+        {chunk(item.options, 2).map((pair, row) => (
+          <View key={row} className="-mx-1.5 grow flex-row justify-center">
+            {pair.map(option => (
+              <View key={option.id} className="w-1/2 px-1.5">
+                <OptionTile
+                  option={option}
+                  place={item.options.indexOf(option) + 1}
+                  picture={media.picturesByOptionId.get(option.id)}
+                  isAnswered={isAnswered}
+                  verdict={verdictOn(option)}
+                  onChoose={onChoose}
+                />
+              </View>
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    );
+  }
+);
+Question.displayName = 'Question';

@@ -1,0 +1,55 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMediaSource } from '@/hooks/useMediaSource';
+
+import { OutOfReach } from './OutOfReach';
+import { PictureTap } from './PictureTap';
+import { PlayerControls } from './PlayerControls';
+import { VideoSurface } from './VideoSurface';
+
+import type { MediaSubject } from '@/domain/download';
+import type { FullScreen } from '@/hooks/useFullScreen';
+import type { Playback } from '@/services/playback/playback';
+
+interface MediaPlayerProps {
+  subject: MediaSubject;
+  playback: Playback;
+  /** The picture is at least this high, and takes any spare height. */
+  pictureHeight: number;
+  /** Shown for a recording, which has no picture. */
+  cover?: ReactNode;
+  fullScreen?: FullScreen;
+}
+
+/** Plays a lesson's video or an audio resource, from the device or the network. */
+export const MediaPlayer = ({
+  subject,
+  playback,
+  pictureHeight,
+  cover,
+  fullScreen,
+}: MediaPlayerProps) => {
+  const { uri, reportFailure, retry } = useMediaSource(subject);
+  useFocusEffect(useCallback(() => playback.pause, [playback]));
+
+  return (
+    <View className="grow bg-night">
+      <View className="grow" style={{ minHeight: pictureHeight }}>
+        {typeof uri === 'string' && (
+          <VideoSurface key={uri} uri={uri} playback={playback} onFailure={reportFailure} />
+        )}
+        {uri === null ? (
+          <OutOfReach kind={subject.kind} onRetry={retry} />
+        ) : (
+          <>
+            {cover}
+            <PictureTap playback={playback} />
+          </>
+        )}
+      </View>
+      <PlayerControls playback={playback} fullScreen={fullScreen} />
+    </View>
+  );
+};

@@ -1,0 +1,8 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+export const useIsOnline = (): boolean =>
+  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+
+export const useIsInForeground = (): boolean =>
+  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { createElement, type ComponentType } from 'react';
+
+import { SplashScreen } from '@/screens/SplashScreen';
+import { UnreachableScreen } from '@/screens/UnreachableScreen';
+
+const importLaterScreens = () => import('./laterScreens');
+type LaterScreens = Awaited<ReturnType<typeof importLaterScreens>>;
+
+/** Not `React.lazy`, which could never try again after a failed download. */
+export const useLaterScreens = () =>
+  useQuery({
+    queryKey: ['laterScreens'],
+    queryFn: importLaterScreens,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+
+/** A screen whose code is not in the first script. */
+export const loadLater = <Props extends object>(
+  pick: (screens: LaterScreens) => ComponentType<Props>
+) => {
+  const LaterScreen = (props: Props) => {
+    const { data, isError, refetch } = useLaterScreens();
+    if (data) return createElement(pick(data), props);
+    return isError ? <UnreachableScreen onRetry={() => void refetch()} /> : <SplashScreen />;
+  };
+  return LaterScreen;
+};

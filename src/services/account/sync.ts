@@ -1,0 +1,42 @@
+import pLimit from 'p-limit';
+
+import { useLearnerStore } from '@/store/learnerStore';
+
+import { refusalOf } from '../backend';
+import { activeLearner } from './activeLearner';
+import { eraseFromDevice } from './leave';
+import { syncAccount } from './syncAccount';
+import { upgradeGuest, type RecordChoice } from './upgradeGuest';
+
+import type { Services } from '../services';
+import type { Keep } from '@/domain/calls';
+
+const oneAtATime = pLimit(1);
+
+const continueUpgrade = async ({ connect }: Services, keep?: Keep) => {
+  const { learner } = useLearnerStore.getState();
+  if (!learner?.upgradingTo) return null;
+  return upgradeGuest((await connect()).account(learner.upgradingTo), learner.profile.id, keep);
+};
+
+const syncSignedIn = async (services: Services) => {
+  const uid = useLearnerStore.getState().learner?.profile.authSubject;
+  if (!uid) return;
+  try {
+    await syncAccount((await services.connect()).account(uid), uid);
+  } catch (error) {
+    if (refusalOf(error)?.reason !== 'accountGone') throw error;
+    await eraseFromDevice(services, activeLearner(uid).learner.profile);
+  }
+};
+
+/**
+ * Does whatever the current learner has waiting for the server. Resolves to a choice if a guest's
+ * upgrade needs one; `keep` is the answer.
+ */
+export const sync = (services: Services, keep?: Keep): Promise<RecordChoice | null> =>
+  oneAtATime(async () => {
+    const choice = await continueUpgrade(services, keep);
+    await syncSignedIn(services);
+    return choice;
+  });
