@@ -3,6 +3,7 @@ import { seedDemoLearner } from './demoLearner';
 import { startDevServer } from './devServer';
 import { startEmulators, withoutTriggers } from './emulators';
 import { startMailCatcher } from './mailCatcher';
+import { restoreSignIns } from './restoreSignIns';
 import { seedCatalog } from './seedCatalog';
 import { sampleCatalog } from '../samples/catalog';
 
@@ -10,6 +11,7 @@ import { sampleCatalog } from '../samples/catalog';
 export const startBackend = async (options: { keepData: boolean }): Promise<void> => {
   const devServer = await startDevServer(await startMailCatcher());
   await startEmulators(options);
+  await restoreSignIns();
 
   const db = adminFirestore();
   await withoutTriggers(() => seedCatalog(db, sampleCatalog));

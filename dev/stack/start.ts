@@ -7,7 +7,7 @@ import { startExpo } from './expo';
 import { findLanAddresses, openBackendTo } from './lan';
 import { checkPortIsFree } from './ports';
 import { checkPrerequisites } from './prerequisites';
-import { stopEverything } from './supervisor';
+import { stopEverything, stopWhenAsked } from './supervisor';
 import { messageOf } from '../../scripts/runCommand';
 
 const checkMachine = async (ports: number[]) => {
@@ -46,6 +46,6 @@ const start = async () => {
 
 const fail = (error: unknown) => stopEverything(messageOf(error));
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopEverything());
+stopWhenAsked();
 process.on('uncaughtException', fail);
 start().catch(fail);

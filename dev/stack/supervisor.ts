@@ -3,6 +3,7 @@ import { createInterface, type Interface } from 'node:readline';
 import { execa, type Options } from 'execa';
 
 const STOP_PATIENCE_MS = 30_000;
+const WATCH_INTERVAL_MS = 250;
 
 const stoppers: (() => Promise<void>)[] = [];
 const leftovers = new Set<number>();
@@ -25,6 +26,14 @@ export const stopEverything = async (failure?: string): Promise<void> => {
   for (const pid of leftovers) sendSignal(pid, 'SIGKILL');
   if (failure) console.error(failure);
   process.exit(failure ? 1 : 0);
+};
+
+export const stopWhenAsked = (): void => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopEverything());
+  if (!process.env.npm_lifecycle_event) return;
+  // npm hands a signal to its shell, which may end without passing it on.
+  const shell = process.ppid;
+  setInterval(() => process.ppid === shell || stopEverything(), WATCH_INTERVAL_MS);
 };
 
 const reportDeath = (name: string) =>
@@ -61,5 +70,5 @@ export const supervise = (
 /** Watches a process that a supervised program started but neither watches nor always stops. */
 export const adopt = (name: string, pid: number): void => {
   leftovers.add(pid);
-  setInterval(() => sendSignal(pid, 0) || reportDeath(name), 1000);
+  setInterval(() => sendSignal(pid, 0) || reportDeath(name), WATCH_INTERVAL_MS);
 };
