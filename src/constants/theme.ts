@@ -58,5 +58,8 @@ export const TRAIL_COLORS = {
   },
 } as const;
 
+/** How far text may grow where it cannot scroll or wrap, as in a header or on a house's sign. */
+export const CONFINED_TEXT_SCALE = 1.25;
+
 /** On a tablet the app is a centred column of this width. */
 export const COLUMN_WIDTH = 520;

@@ -13,6 +13,7 @@ export const CATALOG_COLLECTIONS = [
 ] as const;
 /** The server stamps this document's `revision` on every catalog write. */
 export const CATALOG_REVISION_PATH = 'catalog/revision';
+export const MAX_ID_LENGTH = 200;
 const DEFAULT_PASS_SCORE = 60;
 
 // Editors type into a console, so these accept "3" for 3, 3 for "3", and stray spaces or capitals.
@@ -25,7 +26,7 @@ const choice = <const Values extends readonly [string, ...string[]]>(values: Val
 const optional = <Schema extends z.ZodTypeAny>(schema: Schema) =>
   z.preprocess(value => ((readText(value) ?? '') === '' ? null : value), schema.nullable());
 
-const id = z.string().min(1);
+const id = z.string().min(1).max(MAX_ID_LENGTH);
 const order = number(z.number());
 const size = number(z.number().nonnegative());
 const titles = z.object({ fa: text, ps: text, en: text });

@@ -10,6 +10,9 @@ import {
   type GameItem,
 } from './catalog';
 
+/** Bounds the size of a progress record, which lists its lesson's games. */
+export const MAX_GAMES_PER_LESSON = 20;
+
 const playableGameSchema = gameSchema.extend({ items: z.array(gameItemSchema).min(1) });
 
 /** What is fetched when a lesson opens, and stored only with its download. */
@@ -52,7 +55,8 @@ export const assembleGames = (games: readonly Game[], items: readonly GameItem[]
         .sort(byId),
     }))
     .filter(game => game.items.length > 0)
-    .sort(byOrder);
+    .sort(byOrder)
+    .slice(0, MAX_GAMES_PER_LESSON);
 
 /** The sound and the pictures that an item needs in a game of this kind. */
 export const itemMediaPaths = (item: GameItem, kind: Game['kind']): string[] =>

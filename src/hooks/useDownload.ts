@@ -6,36 +6,35 @@ import { selectDownload, useDownloadsStore } from '@/store/downloadsStore';
 
 import { useServices } from './useServices';
 
+type Question = { kind: 'delete' } | { kind: 'lowSpace'; freeBytes: number };
+
 export const useDownload = (subject: MediaSubject) => {
   const services = useServices();
   const download = useDownloadsStore(selectDownload(subject));
   const canStoreFiles = useDownloadsStore(state => state.canStoreFiles);
-  /** Set while the learner is being warned that this is all the space there is. */
-  const [scarceBytes, setScarceBytes] = useState<number | null>(null);
+  const [question, setQuestion] = useState<Question | null>(null);
 
-  const dismissWarning = () => setScarceBytes(null);
-
-  const startAnyway = () => {
-    dismissWarning();
-    void startDownload(services, subject);
-  };
-
-  const start = async () => {
-    const freeBytes = await services.files.freeBytes();
-    if (isSpaceTight(freeBytes, subject.bytes)) setScarceBytes(freeBytes);
-    else startAnyway();
-  };
+  const startNow = () => void startDownload(services, subject);
+  const removeNow = () => void deleteDownloads(services, [subject]);
 
   return {
     status: download?.status ?? ('none' as const),
     progress: download?.progress ?? 0,
     bytes: totalBytes(download?.files ?? []) || subject.bytes,
     canStoreFiles,
-    scarceBytes,
-    start,
-    startAnyway,
-    dismissWarning,
-    remove: () => deleteDownloads(services, [subject]),
+    question,
+    async start() {
+      const freeBytes = await services.files.freeBytes();
+      if (isSpaceTight(freeBytes, subject.bytes)) setQuestion({ kind: 'lowSpace', freeBytes });
+      else startNow();
+    },
+    remove: download?.status === 'done' ? () => setQuestion({ kind: 'delete' }) : removeNow,
+    confirm() {
+      setQuestion(null);
+      if (question?.kind === 'delete') removeNow();
+      else startNow();
+    },
+    dismiss: () => setQuestion(null),
   };
 };
 

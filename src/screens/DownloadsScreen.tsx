@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { VillageButton } from '@/components/common/VillageButton';
+import { DeleteDownloadsDialog } from '@/components/downloads/DeleteDownloadsDialog';
 import { FileRow } from '@/components/downloads/FileRow';
 import { SpaceSummary } from '@/components/downloads/SpaceSummary';
 import { downloadKey } from '@/domain/download';
@@ -64,10 +64,9 @@ export const DownloadsScreen = ({ navigation }: ScreenProps<'Downloads'>) => {
         </>
       )}
       {isAsking && (
-        <ConfirmDialog
+        <DeleteDownloadsDialog
           title={t('downloads.deleteAllTitle')}
-          body={t('downloads.deleteBody')}
-          confirm={{ icon: 'trash', label: t('common.delete'), onPress: deleteAll }}
+          onConfirm={deleteAll}
           onCancel={() => setIsAsking(false)}
         />
       )}

@@ -92,7 +92,7 @@ const OpenLesson = ({ step, navigation }: ScreenProps<'Lesson'> & { step: Step }
         />
       </View>
       {!fullScreen.isOn && (
-        <View className="gap-2 px-4 pb-4 pt-2">
+        <View className="gap-2 border-t border-line px-4 py-3">
           {hasFailed ? (
             <>
               <Notice inline>{t('lesson.gamesFailed')}</Notice>

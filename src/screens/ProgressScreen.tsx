@@ -30,7 +30,7 @@ const CourseCard = ({ course, records }: { course: CoursePath; records: Progress
       <House slug={slug} width={56} />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText variant="label" color={COURSE_COLORS[slug].text}>
+          <AppText variant="label" confined color={COURSE_COLORS[slug].text}>
             {titleOf(titles)}
           </AppText>
           <AppText variant="tag">

@@ -57,34 +57,35 @@ export const ResultsScreen = ({ navigation, route }: ScreenProps<'Results'>) => 
           isPassed={!failedGame}
           isCourseDone={move.kind === 'courseDone'}
         />
-        <View className="gap-3 p-4">
-          <WhatIsNext move={move} course={course} />
-          <Button testID="go-on" {...mainAction()} />
-          {attempt && attempt.missedItemIds.length > 0 && (
-            <Button
-              testID="practise"
-              variant="plain"
-              icon="repeat"
-              label={t('results.practise', { count: attempt.missedItemIds.length })}
-              onPress={() =>
-                navigation.navigate('Game', {
-                  lessonId,
-                  games,
-                  game: attempt.game,
-                  practiceItemIds: attempt.missedItemIds,
-                })
-              }
-            />
-          )}
-          <Button
-            testID="back-to-path"
-            variant="quiet"
-            icon="trail-sign"
-            label={t('results.backToPath')}
-            onPress={backToPath}
-          />
-        </View>
+        <WhatIsNext move={move} course={course} />
       </ScrollView>
+      <View className="gap-2 px-4 pb-2 pt-1">
+        {' '}
+        <Button testID="go-on" {...mainAction()} />
+        {attempt && attempt.missedItemIds.length > 0 && (
+          <Button
+            testID="practise"
+            variant="plain"
+            icon="repeat"
+            label={t('results.practise', { count: attempt.missedItemIds.length })}
+            onPress={() =>
+              navigation.navigate('Game', {
+                lessonId,
+                games,
+                game: attempt.game,
+                practiceItemIds: attempt.missedItemIds,
+              })
+            }
+          />
+        )}
+        <Button
+          testID="back-to-path"
+          variant="quiet"
+          icon="trail-sign"
+          label={t('results.backToPath')}
+          onPress={backToPath}
+        />
+      </View>
     </Screen>
   );
 };

@@ -21,7 +21,8 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
     <Screen>
       <Header title={t(`welcome.${intent}`)} guidance={guidance} hasMute />
       <ScreenBody>
-        <HudhudPortrait mood={flow.problem ? 'think' : 'idle'} />
+        {/* Small, so that the field and its button stay above the keyboard. */}
+        <HudhudPortrait maxSize={112} mood={flow.problem ? 'think' : 'idle'} />
         {flow.sentTo ? <CodeStep flow={flow} phone={flow.sentTo} /> : <PhoneStep flow={flow} />}
       </ScreenBody>
     </Screen>

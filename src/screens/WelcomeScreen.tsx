@@ -54,7 +54,7 @@ export const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>) => {
           <AppText variant="label" centered>
             {t('common.chooseLanguage')}
           </AppText>
-          <View className="pb-3">
+          <View className="pb-1">
             <LanguageChoice />
           </View>
           <Button

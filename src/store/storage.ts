@@ -58,6 +58,9 @@ export const writeValue = (key: string, data: unknown): Promise<boolean> =>
 
 export const removeValue = (key: string): Promise<boolean> => commit([[key, null]]);
 
+/** For when the learner may have made room. */
+export const retryRefusedWrites = (): void => void commit([]);
+
 const tryRead = async <Item>(read: () => Promise<readonly Item[]>): Promise<readonly Item[]> => {
   try {
     return await read();

@@ -1,11 +1,12 @@
 import { z } from 'zod/v3';
 
 import { MAX_RECORDS_PER_ACCOUNT } from '@/domain/calls';
+import { MAX_ID_LENGTH } from '@/domain/catalog';
 
 import { refusal } from '../calls/refusal';
 
-// Together these keep the largest merge under Firestore's 10 MiB for a transaction.
-const MAX_ID_LENGTH = 200;
+// Above a lesson's limit, since a record also keeps games that an editor has removed.
+// With the id limit, it keeps the largest merge under Firestore's 10 MiB for a transaction.
 const MAX_GAMES_PER_RECORD = 50;
 
 const NOT_A_DOCUMENT_ID = /\/|^\.\.?$|^__.*__$|\p{Surrogate}/su;

@@ -22,7 +22,7 @@ export const Dialog = ({ title, onClose, children }: DialogProps) => {
         <ScrollView contentContainerClassName="grow justify-center px-4 py-12">
           <View className="w-full max-w-column gap-3 self-center rounded-sheet bg-background p-4">
             <View className="flex-row items-center gap-2">
-              <AppText role="heading" variant="title" className="flex-1 px-1">
+              <AppText role="heading" variant="title" confined className="flex-1 px-1">
                 {title}
               </AppText>
               <IconButton testID="close" icon="close" label={t('common.close')} onPress={onClose} />

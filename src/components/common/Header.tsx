@@ -30,7 +30,7 @@ export const Header = ({ title, guidance, hasBack = true, hasMute }: HeaderProps
           onPress={navigation.goBack}
         />
       )}
-      <AppText role="heading" variant="title" className="flex-1 px-1">
+      <AppText role="heading" variant="title" confined className="flex-1 px-1">
         {title}
       </AppText>
       {hasMute && <MuteButton />}

@@ -19,7 +19,7 @@ export const Hero = ({ children, decoration, corners }: HeroProps) => (
   >
     <Gradient />
     {decoration}
-    <View className="grow items-center justify-center gap-1 px-4 py-5">
+    <View className="grow items-center justify-center gap-1 px-4 py-3">
       {children}
       <View className="absolute inset-x-4 top-3 flex-row-reverse justify-between">{corners}</View>
     </View>

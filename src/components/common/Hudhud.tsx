@@ -10,8 +10,8 @@ export const Hudhud = ({ mood, size }: { mood: MascotMood; size: number }) => (
 );
 
 /** The mascot in a cream disc, which gives way on a short screen. */
-export const HudhudPortrait = ({ mood }: { mood: MascotMood }) => {
-  const size = Math.min(220, Math.max(96, (useWindowDimensions().height - 320) * 0.4));
+export const HudhudPortrait = ({ mood, maxSize = 220 }: { mood: MascotMood; maxSize?: number }) => {
+  const size = Math.min(maxSize, Math.max(96, (useWindowDimensions().height - 320) * 0.4));
   return (
     <View
       className="items-center justify-center self-center rounded-full bg-cream"

@@ -29,7 +29,7 @@ export const LanguageChoice = ({ onChosen }: { onChosen?(): void }) => {
                 onChosen?.();
               }}
               className={clsx(
-                'min-h-14 min-w-20 grow items-center justify-center rounded-card border-2 px-1 active:opacity-70',
+                'min-h-14 min-w-[30%] grow items-center justify-center rounded-card border-2 px-1 active:opacity-70',
                 isChosen ? 'border-brand bg-brand-soft' : 'border-line bg-white'
               )}
             >

@@ -12,7 +12,7 @@ interface MeterProps {
 export const Meter = ({ share, color, className }: MeterProps) => (
   <View
     aria-hidden
-    className={clsx('h-2.5 min-w-10 overflow-hidden rounded-full bg-line', className)}
+    className={clsx('h-2.5 min-w-10 overflow-hidden rounded-full bg-outline/30', className)}
   >
     <View
       className="h-full rounded-full"

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 const grouped = (phone: string) => phone.replace(/^(\+\d{2})(\d{2})(\d{3})/, '\u200e$1 $2 $3 ');
 
 export const PhoneNumber = ({ phone }: { phone: string }) => (
-  <AppText testID="phone-number" variant="heading" direction="ltr" centered>
+  <AppText testID="phone-number" variant="heading" confined direction="ltr" centered>
     {grouped(phone)}
   </AppText>
 );

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { COLORS } from '@/constants/theme';
+import { COLORS, CONFINED_TEXT_SCALE } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { Field, inputFrame, type FieldProps } from './Field';
@@ -42,11 +42,12 @@ export const TextField = <Typed extends FieldValues, Parsed>({
         onBlur={onBlur}
         aria-label={label}
         aria-invalid={error !== undefined}
+        maxFontSizeMultiplier={isDigitString ? CONFINED_TEXT_SCALE : undefined}
         placeholderTextColor={COLORS.muted}
         className={clsx(
           inputFrame(error),
           'w-full px-4 py-2 text-ink',
-          isDigitString ? 'text-title' : 'text-heading'
+          isDigitString ? 'text-title web:text-title-confined' : 'text-heading'
         )}
         style={{
           fontFamily: INPUT_FONT,

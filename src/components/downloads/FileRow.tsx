@@ -4,8 +4,8 @@ import { useDownload } from '@/hooks/useDownload';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { DOWNLOAD_ACTIONS, KIND_LOOKS } from './downloadLooks';
+import { DownloadQuestion } from './DownloadQuestion';
 import { DownloadStatus } from './DownloadStatus';
-import { SpaceWarning } from './SpaceWarning';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 
@@ -43,7 +43,7 @@ export const FileRow = ({ subject, onOpen }: { subject: MediaSubject; onOpen?():
       >
         <DownloadStatus download={download} />
       </Row>
-      <SpaceWarning download={download} />
+      <DownloadQuestion download={download} />
     </View>
   );
 };

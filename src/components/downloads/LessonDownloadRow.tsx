@@ -2,8 +2,8 @@ import { useDownload } from '@/hooks/useDownload';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { DOWNLOAD_ACTIONS } from './downloadLooks';
+import { DownloadQuestion } from './DownloadQuestion';
 import { DownloadStatus } from './DownloadStatus';
-import { SpaceWarning } from './SpaceWarning';
 import { Row } from '../common/Row';
 
 import type { MediaSubject } from '@/domain/download';
@@ -24,7 +24,7 @@ export const LessonDownloadRow = ({ subject }: { subject: MediaSubject }) => {
       >
         {download.canStoreFiles && <DownloadStatus download={download} />}
       </Row>
-      <SpaceWarning download={download} />
+      <DownloadQuestion download={download} />
     </>
   );
 };

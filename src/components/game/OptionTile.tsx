@@ -67,12 +67,12 @@ export const OptionTile = ({
         disabled={isAnswered}
         onPress={() => onChoose(option.id)}
         className={clsx(
-          'min-h-28 grow items-center justify-center rounded-card border-[3px] shadow-card active:opacity-70',
+          'min-h-24 grow items-center justify-center rounded-card border-[3px] shadow-card active:opacity-70',
           mark?.frame ?? 'border-white bg-white',
           isAnswered && !mark && 'opacity-50'
         )}
       >
-        {picture ? <Picture source={picture} /> : <TaughtText size="option">{name}</TaughtText>}
+        {picture ? <Picture source={picture} /> : <TaughtText place="option">{name}</TaughtText>}
         {mark && (
           <View className="absolute end-1 top-1">
             <Icon name={mark.icon} size={30} color={mark.color} />

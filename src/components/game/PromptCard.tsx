@@ -53,7 +53,7 @@ export const PromptCard = ({ text, sound, wasMissed }: PromptCardProps) => {
           </Pressable>
         </Motion>
       )}
-      {text !== null && <TaughtText size="prompt">{text}</TaughtText>}
+      {text !== null && <TaughtText place="prompt">{text}</TaughtText>}
     </Card>
   );
 };

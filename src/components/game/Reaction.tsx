@@ -49,7 +49,7 @@ export const Reaction = ({ kind, verdict, onNext }: ReactionProps) => {
       </Motion>
       <View className="flex-1 gap-1.5">
         <View aria-live="polite">
-          <AppText testID="reaction" variant="heading" color={color}>
+          <AppText testID="reaction" variant="heading" confined color={color}>
             {t(`game.${verdict ?? kind}`)}
           </AppText>
         </View>

@@ -21,7 +21,7 @@ const GameRow = ({
   isOpen,
   onPlay,
 }: Omit<GameListProps, 'games'> & { game: PlayableGame }) => {
-  const { t, formatList } = useTranslator();
+  const { t } = useTranslator();
   const result = useLearnerStore(state =>
     findGameRecord(state.records.get(game.lessonId), game.id)
   );
@@ -29,7 +29,7 @@ const GameRow = ({
     ? ({
         icon: 'checkmark-circle',
         color: COLORS.success,
-        detail: formatList(t('lesson.passed'), t('progress.score', { score: result.best })),
+        detail: t('lesson.passed', { score: result.best }),
         accessory: <Stars earned={starsFor(result.best)} />,
       } as const)
     : ({

@@ -47,7 +47,7 @@ export const GamesButton = ({ playback, isWatched, gameCount, onPress }: GamesBu
   return (
     <>
       {!isWatched && (
-        <AppText variant="caption" color={COLORS.muted} centered>
+        <AppText variant="caption" confined color={COLORS.muted} centered>
           {t(hint)}
         </AppText>
       )}

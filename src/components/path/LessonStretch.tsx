@@ -44,17 +44,19 @@ export const LessonStretch = memo(({ width, ...node }: LessonNodeProps & { width
         />
       )}
       {isCurrent && (
-        <Scenery>
-          <Placed x={isOnRight ? 89 : 11} y={42}>
-            <Motion move="hop">
-              <Mascot
-                mood={isNewlyOpen ? 'cheer' : 'idle'}
-                size={width * 0.2}
-                mirrored={isOnRight}
-              />
-            </Motion>
-          </Placed>
-        </Scenery>
+        <View className="absolute inset-x-0 top-0 h-32">
+          <Scenery>
+            <Placed x={isOnRight ? 89 : 11} y={50}>
+              <Motion move="hop">
+                <Mascot
+                  mood={isNewlyOpen ? 'cheer' : 'idle'}
+                  size={width * 0.2}
+                  mirrored={isOnRight}
+                />
+              </Motion>
+            </Placed>
+          </Scenery>
+        </View>
       )}
       <Directional direction="ltr">
         <View style={{ width: `${NODE_SPAN}%`, marginStart: `${lane - NODE_SPAN / 2}%` }}>

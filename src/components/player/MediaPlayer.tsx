@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -35,8 +36,8 @@ export const MediaPlayer = ({
   useFocusEffect(useCallback(() => playback.pause, [playback]));
 
   return (
-    <View className="grow bg-night">
-      <View className="grow" style={{ minHeight: pictureHeight }}>
+    <View className="grow">
+      <View className={clsx('grow', !cover && 'bg-night')} style={{ minHeight: pictureHeight }}>
         {typeof uri === 'string' && (
           <VideoSurface key={uri} uri={uri} playback={playback} onFailure={reportFailure} />
         )}

@@ -13,7 +13,8 @@ import type { Playback } from '@/services/playback/playback';
 export const PictureTap = ({ playback }: { playback: Playback }) => {
   const isPlaying = useStore(playback.state, state => state.wantsToPlay);
   const isWaiting = useStore(playback.state, state => state.isWaiting);
-  const isGated = useStore(playback.state, state => state.isGated);
+  // Blue marks the next step. It does not come back at a pause, when the learner wants to look.
+  const isNextStep = useStore(playback.state, state => state.isGated && !state.hasPlayed);
 
   return (
     <Pressable
@@ -23,8 +24,7 @@ export const PictureTap = ({ playback }: { playback: Playback }) => {
       onPress={isPlaying ? playback.pause : playback.play}
       className="absolute inset-0 items-center justify-center"
     >
-      {/* Blue marks the next step, which is the video only until the games open. */}
-      {(isWaiting || (isGated && !isPlaying)) && (
+      {(isWaiting || isNextStep) && (
         <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-full bg-brand shadow-card">
           <Gradient />
           {isWaiting ? (

@@ -26,7 +26,7 @@ const Clock = ({ playback }: { playback: Playback }) => {
       : formatClock(head.positionSec)
   );
   return (
-    <AppText testID="clock" color={COLORS.white} direction="ltr" className="flex-1">
+    <AppText testID="clock" confined color={COLORS.white} direction="ltr" className="flex-1">
       {reading}
     </AppText>
   );
@@ -42,7 +42,7 @@ export const PlayerControls = ({ playback, fullScreen }: PlayerControlsProps) =>
   const isPlaying = useStore(playback.state, state => state.wantsToPlay);
 
   return (
-    <Directional direction="ltr" className="pb-3">
+    <Directional direction="ltr" className="bg-night pb-3">
       {isPlaying && <KeepAwake />}
       <SeekBar playback={playback} />
       <View className="flex-row items-center gap-1 pe-1 ps-4">

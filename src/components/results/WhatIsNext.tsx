@@ -49,7 +49,7 @@ export const WhatIsNext = ({ move, course }: { move: NextMove<Game>; course: Cou
     move.kind === 'courseDone' ? COLORS.star : COURSE_COLORS[course.slug].main;
 
   return (
-    <Card testID="what-is-next" className="mb-2 flex-row items-center gap-3 p-3">
+    <Card testID="what-is-next" className="m-4 flex-row items-center gap-3 p-3">
       <Motion move="arrive">
         <View
           className="h-14 w-14 items-center justify-center rounded-full"

@@ -9,6 +9,9 @@ import { Icon } from '../common/Icon';
 
 import type { CoursePath, Step } from '@/domain/curriculum';
 
+/** A longer one would make the button cover the houses. The path shows it whole. */
+const LONGEST_TITLE = 36;
+
 interface ContinueButtonProps {
   course: CoursePath;
   step: Step;
@@ -18,6 +21,7 @@ interface ContinueButtonProps {
 
 export const ContinueButton = ({ course, step, isFirstEver, onPress }: ContinueButtonProps) => {
   const { t, titleOf } = useTranslator();
+  const title = titleOf(step.lesson.titles);
   const place = t('common.lessonPlace', { course: titleOf(course.titles), number: step.number });
   return (
     <Pressable
@@ -34,8 +38,8 @@ export const ContinueButton = ({ course, step, isFirstEver, onPress }: ContinueB
         <AppText variant="heading" color={COLORS.white}>
           {t(isFirstEver ? 'village.start' : 'village.continue')}
         </AppText>
-        <AppText variant="caption" color={COLORS.white} numberOfLines={2}>
-          {`${place}: ${titleOf(step.lesson.titles)}`}
+        <AppText variant="caption" color={COLORS.white} confined>
+          {title.length > LONGEST_TITLE ? place : `${place}: ${title}`}
         </AppText>
       </View>
     </Pressable>

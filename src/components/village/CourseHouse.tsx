@@ -45,7 +45,7 @@ export const CourseHouse = ({ course, percent, width, onPress }: CourseHouseProp
         )}
       </View>
       <Card className="-mt-1 min-w-32 max-w-full px-3 py-1">
-        <AppText variant="label" color={COURSE_COLORS[slug].text} centered>
+        <AppText variant="label" confined color={COURSE_COLORS[slug].text} centered>
           {titleOf(titles)}
         </AppText>
         <View className="flex-row items-center gap-2">

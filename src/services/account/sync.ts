@@ -22,10 +22,13 @@ const continueUpgrade = async ({ connect }: Services, keep?: Keep) => {
 const syncSignedIn = async (services: Services) => {
   const uid = useLearnerStore.getState().learner?.profile.authSubject;
   if (!uid) return;
+  const server = (await services.connect()).account(uid);
   try {
-    await syncAccount((await services.connect()).account(uid), uid);
+    await syncAccount(server, uid);
   } catch (error) {
     if (refusalOf(error)?.reason !== 'accountGone') throw error;
+    // Finishes the deletion, in case it was cut off. The device is cleared either way.
+    await server.deleteAccount().catch(() => undefined);
     await eraseFromDevice(services, activeLearner(uid).learner.profile);
   }
 };

@@ -53,8 +53,8 @@ const pull = async (server: AccountServer, uid: string) => {
 /** Brings the device and the server level. It can stop at any step and be run again. */
 export const syncAccount = async (server: AccountServer, uid: string): Promise<void> => {
   await pushProgress(server, uid);
-  await pushProfile(server, uid);
   await pull(server, uid);
+  await pushProfile(server, uid);
   // A merge may have completed a lesson that neither phone had completed alone.
   await pushProgress(server, uid);
 };

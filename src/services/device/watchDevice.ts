@@ -2,6 +2,8 @@ import { addEventListener, configure } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { retryRefusedWrites } from '@/store/storage';
+
 import { hushFloor } from '../audio/floor';
 
 /** Feeds the connection and foreground state to React Query, where the whole app reads them. */
@@ -14,7 +16,8 @@ export const watchDevice = (): (() => void) => {
 
   const appState = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');
-    if (state !== 'active') hushFloor();
+    if (state === 'active') retryRefusedWrites();
+    else hushFloor();
   });
 
   return () => {

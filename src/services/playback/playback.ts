@@ -17,6 +17,7 @@ export interface PlaybackState {
   isGated: boolean;
   /** What the learner asked for, which holds through buffering and a change of source. */
   wantsToPlay: boolean;
+  hasPlayed: boolean;
   isWaiting: boolean;
 }
 
@@ -49,6 +50,7 @@ export const createPlayback = ({
     durationSec: 0,
     isGated,
     wantsToPlay: false,
+    hasPlayed: false,
     isWaiting: true,
   }));
   const { getState, setState } = state;
@@ -87,7 +89,7 @@ export const createPlayback = ({
   };
 
   const notePlaying = (wantsToPlay: boolean) => {
-    setState({ wantsToPlay });
+    setState(({ hasPlayed }) => ({ wantsToPlay, hasPlayed: hasPlayed || wantsToPlay }));
     if (wantsToPlay) return takeFloor(pause);
     leaveFloor(pause);
     saveIfMovedBy(1);

@@ -1,0 +1,121 @@
+import { createPlayback } from './playback';
+import { drivePlayer } from './playerDriver';
+import { FakePlayer } from '../../../tests/unit/fakePlayer';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+const pass = seconds => jest.advanceTimersByTime(seconds * 1000);
+
+const sitDown = (positionSec = 0) => {
+  const [onSave, onFailure] = [jest.fn(), jest.fn()];
+  const playback = createPlayback({ positionSec, watchedSec: positionSec, isGated: true, onSave });
+  const attachPlayer = () => {
+    const player = new FakePlayer();
+    return {
+      player,
+      detach: playback.attach(listener => drivePlayer(player, listener, onFailure)),
+    };
+  };
+  const saves = () => onSave.mock.calls.map(([viewing]) => viewing.positionSec);
+  return {
+    playback,
+    state: playback.state.getState,
+    saves,
+    onFailure,
+    attachPlayer,
+    ...attachPlayer(),
+  };
+};
+
+const startWatching = (durationSec, positionSec = 0) => {
+  const sitting = sitDown(positionSec);
+  sitting.player.load(durationSec);
+  sitting.playback.play();
+  return sitting;
+};
+
+test('watching saves every 5 seconds, and as the gate opens at 27 of 30', () => {
+  const { state, saves } = startWatching(30);
+  pass(26.75);
+  expect(state().isGated).toBe(true);
+  pass(0.25);
+  expect(state().isGated).toBe(false);
+  expect(saves()).toEqual([5, 10, 15, 20, 25, 27]);
+});
+
+test('pausing and leaving each save the position', () => {
+  const { playback, detach, saves } = startWatching(180, 135);
+  pass(2);
+  playback.pause();
+  playback.play();
+  pass(1);
+  detach();
+  expect(saves()).toEqual([137, 138]);
+});
+
+test('a player that is still loading saves nothing, whatever is tapped', () => {
+  const { playback, detach, saves, state } = sitDown(135);
+  playback.play();
+  playback.seekTo(0);
+  pass(6);
+  playback.pause();
+  detach();
+  expect(saves()).toEqual([]);
+  expect(state().head.positionSec).toBe(135);
+});
+
+test('a player that is slow to report a seek does not drag the position back', () => {
+  const { player, saves, state } = sitDown(135);
+  Object.defineProperty(player, 'currentTime', { get: () => 0, set: () => {} });
+  player.load(180);
+  pass(3);
+  expect(saves()).toEqual([]);
+  expect(state().head.positionSec).toBe(135);
+});
+
+test('many small jumps from outside earn a second at most', () => {
+  const { player, state } = startWatching(180);
+  for (let jump = 0; jump < 40; jump++) {
+    player.currentTime += 0.5;
+    pass(0.25);
+  }
+  expect(state().head.watchedSec).toBeLessThanOrEqual(40 * 0.25 + 1);
+});
+
+test('time spent paused or buffering does not pay for a later jump', () => {
+  const { playback, player, state } = startWatching(30);
+  playback.pause();
+  pass(60);
+  playback.play();
+  player.runDry();
+  pass(10);
+  player.currentTime = 9;
+  pass(0.25);
+  expect(state().head.watchedSec).toBe(0);
+  expect(player.currentTime).toBe(0);
+});
+
+test('a stream that runs dry fails within 15 seconds, but a paused one never does', () => {
+  const { playback, player, onFailure } = startWatching(180);
+  playback.pause();
+  pass(600);
+  expect(onFailure).not.toHaveBeenCalled();
+
+  playback.play();
+  player.runDry();
+  pass(15);
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test('a second source plays on from the same second, even near the end', () => {
+  const first = startWatching(30);
+  pass(24);
+  first.player.setStatus('error');
+  first.detach();
+
+  const { player } = first.attachPlayer();
+  player.load(30);
+  pass(1);
+  expect(player.currentTime).toBe(25);
+});
