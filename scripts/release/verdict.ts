@@ -1,0 +1,5 @@
+export interface Verdict {
+  claim: string;
+  /** Why the claim does not hold. Empty when it does. */
+  faults: string[];
+}
