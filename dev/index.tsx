@@ -6,15 +6,16 @@ import { deviceFiles } from '@/services/files/deviceFiles';
 import { createMediaStore } from '@/services/media/mediaStore';
 
 import { App } from '../App';
-import { DEV_SERVER } from './app/devHost';
+import { DEV_HOST } from './app/devHost';
 import { overrides } from './app/overrides';
 import { SmsInbox, withInbox } from './app/SmsInbox';
+import { originOf } from './stack/addresses';
 
 import type { Services } from '@/services/services';
 
 const services: Services = {
   connect: async () => withInbox((await import('./app/emulatorBackend')).emulatorBackend),
-  media: createMediaStore(overrides.mediaBaseUrl ?? `${DEV_SERVER}/media`),
+  media: createMediaStore(overrides.mediaBaseUrl ?? `${originOf('devServer', DEV_HOST)}/media`),
   files: deviceFiles,
 };
 

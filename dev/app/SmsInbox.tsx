@@ -1,17 +1,16 @@
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { z } from 'zod/v3';
 import { create } from 'zustand';
 
-import { DEV_SERVER } from './devHost';
+import { DEV_HOST } from './devHost';
+import { readInbox } from '../stack/inbox';
 
 import type { Backend } from '@/services/backend';
 
-const inboxSchema = z.array(z.object({ to: z.string(), text: z.string() }));
 const useShownMessage = create<{ text?: string }>(() => ({}));
 const dismiss = () => useShownMessage.setState({ text: undefined });
 
 const showLatestTo = async (phone: string) => {
-  const inbox = inboxSchema.parse(await (await fetch(`${DEV_SERVER}/inbox`)).json());
+  const inbox = await readInbox(DEV_HOST);
   useShownMessage.setState({ text: inbox.findLast(message => message.to.includes(phone))?.text });
 };
 

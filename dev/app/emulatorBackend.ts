@@ -9,12 +9,12 @@ import { createBackend } from '@/services/firebase/firebaseBackend';
 
 import { DEV_HOST } from './devHost';
 import { overrides } from './overrides';
-import { PORTS, PROJECT_ID } from '../stack/addresses';
+import { originOf, PORTS, PROJECT_ID } from '../stack/addresses';
 
 import type { Backend } from '@/services/backend';
 
 const clients = createClients({ projectId: PROJECT_ID, apiKey: 'the-emulators-take-any-key' });
-connectAuthEmulator(clients.auth, `http://${DEV_HOST}:${PORTS.auth}`, { disableWarnings: true });
+connectAuthEmulator(clients.auth, originOf('auth', DEV_HOST), { disableWarnings: true });
 connectFirestoreEmulator(clients.firestore, DEV_HOST, PORTS.firestore);
 connectFunctionsEmulator(clients.functions, DEV_HOST, PORTS.functions);
 

@@ -1,5 +1,7 @@
+import countBy from 'lodash/countBy';
+
 import { gameItemSchema, gameSchema, keepValid } from '@/domain/catalog';
-import { findItemFault } from '@/domain/lessonContent';
+import { findItemFault, MAX_GAMES_PER_LESSON } from '@/domain/lessonContent';
 
 import { keepValidFields } from './validFields';
 
@@ -18,6 +20,16 @@ const findEmptyGames = ({ games, gameItems }: StoredCatalog): Fault[] => {
     }));
 };
 
+const findCrowdedLessons = ({ games }: StoredCatalog): Fault[] =>
+  Object.entries(countBy(keepValid(gameSchema, games), 'lessonId'))
+    .filter(([, count]) => count > MAX_GAMES_PER_LESSON)
+    .map(([id, count]) => ({
+      collection: 'lessons',
+      id,
+      field: 'id',
+      problem: `${count} games have it as lessonId, but the app plays only ${MAX_GAMES_PER_LESSON}`,
+    }));
+
 const findUnplayableItems = ({ games, gameItems }: StoredCatalog): Fault[] => {
   const kinds = new Map(keepValidFields(gameSchema, games).map(({ id, kind }) => [id, kind]));
   return keepValid(gameItemSchema, gameItems).flatMap(item => {
@@ -30,5 +42,6 @@ const findUnplayableItems = ({ games, gameItems }: StoredCatalog): Fault[] => {
 /** Games and items that the app would skip although their fields are valid. */
 export const findGameFaults = (catalog: StoredCatalog): Fault[] => [
   ...findEmptyGames(catalog),
+  ...findCrowdedLessons(catalog),
   ...findUnplayableItems(catalog),
 ];

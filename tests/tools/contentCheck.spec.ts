@@ -175,3 +175,14 @@ test('content:check on many items asks once for each file, at most eight at a ti
   expect(traffic.mostOpen).toBeGreaterThan(1);
   expect(traffic.mostOpen).toBeLessThanOrEqual(8);
 });
+
+test('content:check on a lesson with more games than the app plays names the lesson', async () => {
+  const games = Array.from({ length: 21 }, (_, order) => ({ ...game, id: `g${order}`, order }));
+  const gameItems = games.map(({ id }) => ({ ...item, id, gameId: id }));
+
+  const { faults } = await checkWith({ games, gameItems });
+
+  expect(faults).toEqual([
+    'lessons/l1 id: 21 games have it as lessonId, but the app plays only 20',
+  ]);
+});

@@ -59,7 +59,7 @@ export const Question = memo(
           wasMissed={isAnswered && chosenOptionId !== item.correctOptionId}
         />
         {chunk(item.options, 2).map((pair, row) => (
-          <View key={row} className="-mx-1.5 grow flex-row justify-center">
+          <View key={row} className="-mx-1.5 grow-[5] flex-row justify-center">
             {pair.map(option => (
               <View key={option.id} className="w-1/2 px-1.5">
                 <OptionTile
