@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { DeviceNotices } from '@/components/common/DeviceNotices';
 import { Directional } from '@/components/common/Directional';
+import { AwakeWhileDownloading } from '@/components/downloads/AwakeWhileDownloading';
 import { directionOf } from '@/domain/language';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePreference } from '@/hooks/usePreference';
@@ -41,6 +42,7 @@ export const App = ({ services }: { services: Services }) => {
                 {isReady ? (
                   <DeviceNotices>
                     <RootNavigator />
+                    <AwakeWhileDownloading />
                   </DeviceNotices>
                 ) : (
                   <SplashScreen />

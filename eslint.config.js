@@ -66,6 +66,10 @@ module.exports = defineConfig([
           selector: `JSXAttribute[name.name=/[cC]lassName$/] Literal[value=${SIDED_CLASS}]`,
           message: SIDED_MESSAGE,
         },
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone cannot draw text outside <Text>.',
+        },
         { selector: `Property[key.name=${SIDED_STYLE}]`, message: SIDED_MESSAGE },
         {
           selector:

@@ -39,6 +39,9 @@ const ONE_ADDRESS: LinkingOptions<Routes> = {
   getStateFromPath: () => undefined,
 };
 
+/** Otherwise iOS takes a drag along the seek bar for a swipe back. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 const useStage = () => {
   const hasLearner = useLearnerStore(state => state.learner !== null);
   const isSettingUp = useSessionStore(state => state.isSettingUp);
@@ -71,7 +74,7 @@ export const RootNavigator = () => {
           <>
             <Stack.Screen name="Village" component={VillageScreen} />
             <Stack.Screen name="Path" component={PathScreen} />
-            <Stack.Screen name="Lesson" component={LessonScreen} />
+            <Stack.Screen name="Lesson" component={LessonScreen} options={EDGE_SWIPE_ONLY} />
             <Stack.Screen name="Game" component={GameScreen} />
             <Stack.Screen name="Results" component={ResultsScreen} />
             <Stack.Screen name="Progress" component={ProgressScreen} />

@@ -60,7 +60,6 @@ export const ResultsScreen = ({ navigation, route }: ScreenProps<'Results'>) => 
         <WhatIsNext move={move} course={course} />
       </ScrollView>
       <View className="gap-2 px-4 pb-2 pt-1">
-        {' '}
         <Button testID="go-on" {...mainAction()} />
         {attempt && attempt.missedItemIds.length > 0 && (
           <Button

@@ -26,6 +26,9 @@ export const useDownloadsStore = create<DownloadsState>(() => ({
 export const selectDownload = (subject: SubjectRef) => (state: DownloadsState) =>
   state.downloads.get(downloadKey(subject));
 
+export const selectIsDownloading = ({ downloads }: DownloadsState): boolean =>
+  [...downloads.values()].some(download => download.status === 'downloading');
+
 export const findDownload = (subject: SubjectRef): Download | undefined =>
   selectDownload(subject)(useDownloadsStore.getState());
 

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 
 const LOOKS = {
   main: { ground: 'bg-brand shadow-card', color: COLORS.white },
-  plain: { ground: 'bg-white shadow-card', color: COLORS.link },
+  plain: { ground: 'border border-line bg-white shadow-card', color: COLORS.link },
   quiet: { ground: 'bg-transparent', color: COLORS.link },
   success: { ground: 'bg-success shadow-card', color: COLORS.white },
   danger: { ground: 'bg-danger-soft', color: COLORS.danger },

@@ -19,7 +19,10 @@ export const Dialog = ({ title, onClose, children }: DialogProps) => {
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <Directional direction={direction} className="flex-1 bg-night/60">
-        <ScrollView contentContainerClassName="grow justify-center px-4 py-12">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow justify-center px-4 py-12"
+        >
           <View className="w-full max-w-column gap-3 self-center rounded-sheet bg-background p-4">
             <View className="flex-row items-center gap-2">
               <AppText role="heading" variant="title" confined className="flex-1 px-1">

@@ -15,10 +15,10 @@ export const Scenery = ({ children }: PropsWithChildren) => (
   </Directional>
 );
 
-/** Centres a drawing on a point of the scenery, given in percent. */
+/** Centres a drawing of up to 112 points on a spot of the scenery, given in percent. */
 export const Placed = ({ x, y, children }: PropsWithChildren<{ x: number; y: number }>) => (
   <View
-    className="absolute h-0 w-0 items-center justify-center"
+    className="absolute -ms-14 -mt-14 h-28 w-28 items-center justify-center"
     style={{ start: `${x}%`, top: `${y}%` }}
   >
     {children}

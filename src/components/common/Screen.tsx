@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaFrame, type Edge } from 'react-native-safe-area-context';
 
 import type { PropsWithChildren, ReactNode } from 'react';
 
@@ -16,23 +16,30 @@ interface ScreenProps extends PropsWithChildren {
 }
 
 /** A centred column, clear of the system's bars and the keyboard. */
-export const Screen = ({ children, backdrop, layout = 'column' }: ScreenProps) => (
-  <View
-    role="main"
-    className={clsx(
-      'w-full flex-1 self-center overflow-hidden',
-      layout === 'video' ? 'bg-night' : 'max-w-column'
-    )}
-  >
-    <StatusBar style={layout === 'column' ? 'dark' : 'light'} hidden={layout === 'video'} />
-    {backdrop}
-    <KeyboardAvoidingView behavior="padding" style={FILL}>
-      <SafeAreaView edges={layout === 'hero' ? BELOW_HERO : undefined} style={FILL}>
-        {children}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
-  </View>
-);
+export const Screen = ({ children, backdrop, layout = 'column' }: ScreenProps) => {
+  // Above 0 when a notice has pushed the screen down from under the status bar.
+  const { y: top } = useSafeAreaFrame();
+  return (
+    <View
+      role="main"
+      className={clsx(
+        'w-full flex-1 self-center overflow-hidden',
+        layout === 'video' ? 'bg-night' : 'max-w-column'
+      )}
+    >
+      <StatusBar
+        style={layout === 'column' || top > 0 ? 'dark' : 'light'}
+        hidden={layout === 'video'}
+      />
+      {backdrop}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={FILL}>
+        <SafeAreaView edges={layout === 'hero' ? BELOW_HERO : undefined} style={FILL}>
+          {children}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
 
 /** The part of a screen that scrolls when it does not fit. */
 export const ScreenBody = ({ children }: PropsWithChildren) => (

@@ -67,8 +67,8 @@ export const OptionTile = ({
         disabled={isAnswered}
         onPress={() => onChoose(option.id)}
         className={clsx(
-          'min-h-24 grow items-center justify-center rounded-card border-[3px] shadow-card active:opacity-70',
-          mark?.frame ?? 'border-white bg-white',
+          'min-h-24 grow items-center justify-center rounded-card border-[3px] active:opacity-70',
+          mark?.frame ?? 'border-line bg-white',
           isAnswered && !mark && 'opacity-50'
         )}
       >

@@ -12,12 +12,12 @@ import type { MediaSubject } from '@/domain/download';
 
 export const PictureViewer = ({ subject }: { subject: MediaSubject }) => {
   const { titleOf } = useTranslator();
-  const { uri, reportFailure, retry } = useMediaSource(subject);
+  const { uri, isOutOfReach, reportFailure, retry } = useMediaSource(subject);
   const [aspectRatio, setAspectRatio] = useState<number>();
 
   return (
     <View className="overflow-hidden rounded-card bg-white">
-      {uri === null ? (
+      {isOutOfReach ? (
         <OutOfReach kind={subject.kind} onRetry={retry} />
       ) : (
         <View className="justify-center" style={{ aspectRatio: aspectRatio ?? 1 }}>

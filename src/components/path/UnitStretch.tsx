@@ -44,9 +44,9 @@ export const UnitStretch = ({ unit, completion, changesSky, trail }: UnitStretch
             {t('path.unit', { number: unit.number, title: titleOf(unit.titles) })}
           </AppText>
         </View>
-        <View className="grow flex-row items-center gap-2">
+        <View className="grow basis-28 flex-row items-center gap-2">
           <Meter share={completion.percent / 100} color={COLORS.success} className="grow" />
-          <AppText variant="caption" color={text}>
+          <AppText variant="caption" confined color={text}>
             {t('common.outOf', { done: completion.done, total: completion.total })}
           </AppText>
         </View>

@@ -32,16 +32,17 @@ export const MediaPlayer = ({
   cover,
   fullScreen,
 }: MediaPlayerProps) => {
-  const { uri, reportFailure, retry } = useMediaSource(subject);
+  const source = useMediaSource(subject);
+  const { uri, attempt, isOutOfReach, retry } = source;
   useFocusEffect(useCallback(() => playback.pause, [playback]));
 
   return (
     <View className="grow">
       <View className={clsx('grow', !cover && 'bg-night')} style={{ minHeight: pictureHeight }}>
-        {typeof uri === 'string' && (
-          <VideoSurface key={uri} uri={uri} playback={playback} onFailure={reportFailure} />
+        {uri !== undefined && (
+          <VideoSurface key={`${attempt} ${uri}`} uri={uri} playback={playback} source={source} />
         )}
-        {uri === null ? (
+        {isOutOfReach ? (
           <OutOfReach kind={subject.kind} onRetry={retry} />
         ) : (
           <>

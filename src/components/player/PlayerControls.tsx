@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,14 +8,10 @@ import { SEEK_STEP_SEC, SeekBar } from './SeekBar';
 import { AppText } from '../common/AppText';
 import { Directional } from '../common/Directional';
 import { IconButton } from '../common/IconButton';
+import { KeepAwake } from '../common/KeepAwake';
 
 import type { FullScreen } from '@/hooks/useFullScreen';
 import type { Playback } from '@/services/playback/playback';
-
-const KeepAwake = () => {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-};
 
 const Clock = ({ playback }: { playback: Playback }) => {
   const { formatClock } = useTranslator();

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { drivePlayer } from '@/services/playback/playerDriver';
 
+import type { MediaSource } from '@/hooks/useMediaSource';
 import type { Playback } from '@/services/playback/playback';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
@@ -10,16 +11,26 @@ const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 interface VideoSurfaceProps {
   uri: string;
   playback: Playback;
-  onFailure(uri: string): void;
+  source: MediaSource;
 }
 
 /** One player for one address. It has no controls of its own, which could go round the gate. */
-export const VideoSurface = ({ uri, playback, onFailure }: VideoSurfaceProps) => {
+export const VideoSurface = ({
+  uri,
+  playback,
+  source: { reportStall, reportFailure },
+}: VideoSurfaceProps) => {
   const player = useVideoPlayer(uri);
 
   useEffect(
-    () => playback.attach(listener => drivePlayer(player, listener, () => onFailure(uri))),
-    [onFailure, playback, player, uri]
+    () =>
+      playback.attach(listener =>
+        drivePlayer(player, listener, {
+          onStallChange: isStalled => reportStall(isStalled ? uri : null),
+          onFailure: () => reportFailure(uri),
+        })
+      ),
+    [playback, player, reportFailure, reportStall, uri]
   );
 
   return (

@@ -27,7 +27,8 @@ export const ProvinceField = ({ control }: { control: ProfileFormControl }) => {
       <View className={clsx(inputFrame(error), 'justify-center px-3')}>
         <StyledPicker
           testID="province"
-          aria-label={t('profile.province')}
+          // The phones' pickers do not read `aria-label`.
+          accessibilityLabel={t('profile.province')}
           aria-invalid={error !== undefined}
           prompt={t('profile.province')}
           selectedValue={field.value}

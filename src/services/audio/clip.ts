@@ -27,7 +27,9 @@ export const openClip = (source: AudioSource, { loop = false } = {}): Clip => {
   };
 
   const loading = new Promise<boolean>(resolve => {
-    player.addListener('playbackStatusUpdate', ({ error, isLoaded, didJustFinish }) => {
+    player.addListener('playbackStatusUpdate', ({ error, isLoaded, didJustFinish, playing }) => {
+      // Android resumes a clip that the background cut off, even one that has since been stopped.
+      if (playing && !endPlay) player.pause();
       if (error || isLoaded) resolve(!error);
       if (error || (didJustFinish && !loop)) stop();
     });

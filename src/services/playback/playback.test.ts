@@ -8,13 +8,14 @@ afterEach(() => jest.clearAllTimers());
 const pass = seconds => jest.advanceTimersByTime(seconds * 1000);
 
 const sitDown = (positionSec = 0) => {
-  const [onSave, onFailure] = [jest.fn(), jest.fn()];
+  const onSave = jest.fn();
+  const source = { onStallChange: jest.fn(), onFailure: jest.fn() };
   const playback = createPlayback({ positionSec, watchedSec: positionSec, isGated: true, onSave });
   const attachPlayer = () => {
     const player = new FakePlayer();
     return {
       player,
-      detach: playback.attach(listener => drivePlayer(player, listener, onFailure)),
+      detach: playback.attach(listener => drivePlayer(player, listener, source)),
     };
   };
   const saves = () => onSave.mock.calls.map(([viewing]) => viewing.positionSec);
@@ -22,7 +23,7 @@ const sitDown = (positionSec = 0) => {
     playback,
     state: playback.state.getState,
     saves,
-    onFailure,
+    ...source,
     attachPlayer,
     ...attachPlayer(),
   };
@@ -96,15 +97,30 @@ test('time spent paused or buffering does not pay for a later jump', () => {
   expect(player.currentTime).toBe(0);
 });
 
-test('a stream that runs dry fails within 15 seconds, but a paused one never does', () => {
-  const { playback, player, onFailure } = startWatching(180);
+test('a stream that runs dry is reported within 15 seconds, but a paused one never is', () => {
+  const { playback, player, onStallChange } = startWatching(180);
   playback.pause();
   pass(600);
-  expect(onFailure).not.toHaveBeenCalled();
+  expect(onStallChange).not.toHaveBeenCalled();
 
   playback.play();
   player.runDry();
   pass(15);
+  expect(onStallChange.mock.calls).toEqual([[true]]);
+});
+
+test('a slow stream keeps its player and recovers, and only a dead one is given up', () => {
+  const { player, onStallChange, onFailure } = startWatching(180);
+  player.runDry();
+  pass(30);
+  player.setStatus('readyToPlay');
+  player.play();
+  pass(1);
+  expect(onStallChange.mock.calls).toEqual([[true], [false]]);
+  expect(onFailure).not.toHaveBeenCalled();
+
+  player.runDry();
+  pass(60);
   expect(onFailure).toHaveBeenCalledTimes(1);
 });
 

@@ -4,6 +4,8 @@ import type { Reading } from '@/domain/playhead';
 import type { VideoPlayer } from 'expo-video';
 
 const READ_EVERY_MS = 250;
+/** Android shows no progress while it buffers, so a quiet stream may only be a slow one. */
+const GIVE_UP_AFTER_MS = 4 * PATIENCE_MS;
 /** Players round times to a frame, so closer than this is the same place. */
 const SAME_PLACE_SEC = 0.25;
 
@@ -13,6 +15,12 @@ export interface PlayerListener {
   /** Also for what the system does, such as a headset's button or a phone call. */
   onPlayingChange(isPlaying: boolean): void;
   onWaitingChange(isWaiting: boolean): void;
+}
+
+export interface SourceListener {
+  /** The player is still trying, and may yet recover. */
+  onStallChange(isStalled: boolean): void;
+  onFailure(): void;
 }
 
 export interface PlayerDriver {
@@ -32,24 +40,30 @@ const isSamePlace = (a: number, b: number) => Math.abs(a - b) < SAME_PLACE_SEC;
 export const drivePlayer = (
   player: VideoPlayer,
   listener: PlayerListener,
-  onFailure: () => void
+  { onStallChange, onFailure }: SourceListener
 ): PlayerDriver => {
   let isLoaded = false;
   let isPlaying = false;
+  let isStalled = false;
   let readAt = performance.now();
   /** A player may go on reporting its old place for a moment after a seek. */
   let seekingFrom: number | undefined;
   let lastSign = { mark: 0, at: readAt };
 
-  const isStalled = (now: number) => {
+  const silenceAt = (now: number) => {
     const mark = player.currentTime + Math.max(0, player.bufferedPosition);
     if (mark !== lastSign.mark || (isLoaded && !isPlaying)) lastSign = { mark, at: now };
-    return now - lastSign.at > PATIENCE_MS;
+    return now - lastSign.at;
   };
 
   const read = () => {
     const now = performance.now();
-    if (player.status === 'error' || isStalled(now)) return fail();
+    const silentMs = silenceAt(now);
+    if (player.status === 'error' || silentMs > GIVE_UP_AFTER_MS) return fail();
+    if (isStalled !== silentMs > PATIENCE_MS) {
+      isStalled = !isStalled;
+      onStallChange(isStalled);
+    }
     if (!isLoaded && player.duration > 0) {
       isLoaded = true;
       listener.onLoaded(player.duration);
@@ -79,7 +93,11 @@ export const drivePlayer = (
   const timer = setInterval(read, READ_EVERY_MS);
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => (status === 'error' ? fail() : read())),
-    player.addListener('playToEnd', () => report(false)),
+    player.addListener('playToEnd', () => {
+      // Android's would start again at the next seek.
+      player.pause();
+      report(false);
+    }),
     player.addListener('playingChange', event => {
       // A phone's player also stops to buffer, which is not a pause.
       if (isLoaded && (event.isPlaying || player.status === 'readyToPlay')) report(event.isPlaying);
