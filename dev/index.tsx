@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { preparePage } from '@/services/device/preparePage';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { createMediaStore } from '@/services/media/mediaStore';
+import { withDeadline } from '@/utils/deadline';
 
 import { App } from '../App';
 import { DEV_HOST } from './app/devHost';
@@ -14,7 +15,8 @@ import { originOf } from './stack/addresses';
 import type { Services } from '@/services/services';
 
 const services: Services = {
-  connect: async () => withInbox((await import('./app/emulatorBackend')).emulatorBackend),
+  connect: async () =>
+    withInbox((await withDeadline(import('./app/emulatorBackend'))).emulatorBackend),
   media: createMediaStore(overrides.mediaBaseUrl ?? `${originOf('devServer', DEV_HOST)}/media`),
   files: deviceFiles,
 };

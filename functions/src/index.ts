@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 
+export { accountExists } from './accountExists';
 export { claimGuest } from './claimGuest';
 export { deleteAccount } from './deleteAccount';
 export { mergeProgress } from './mergeProgress';

@@ -6,7 +6,6 @@ export const ICON_NAMES = [
   'calendar',
   'call',
   'chatbubble-ellipses',
-  'checkmark',
   'checkmark-circle',
   'close',
   'close-circle',

@@ -44,6 +44,10 @@ export const CALLS = {
     ]),
   },
   deleteAccount: { request: z.object({}).nullish(), reply: z.object({}) },
+  accountExists: {
+    request: z.object({ uid: z.string().regex(/^[a-z\d-]{1,128}$/i) }),
+    reply: z.object({ exists: z.boolean() }),
+  },
 };
 
 /** The `details` of every error that a callable throws on purpose. */

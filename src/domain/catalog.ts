@@ -48,6 +48,9 @@ export const unitSchema = z.object({
   titles,
 });
 
+/** For the app, where a mistyped theme must not take a unit's lessons off the path. */
+export const forgivingUnitSchema = unitSchema.extend({ theme: unitSchema.shape.theme.catch(null) });
+
 export const lessonSchema = z.object({
   id,
   unitId: text,

@@ -77,6 +77,6 @@ export const totalBytes = (files: readonly LocalFile[]): number =>
 export const isSpaceTight = (freeBytes: number, neededBytes: number): boolean =>
   freeBytes < 2 * neededBytes;
 
-/** Whether an editor has replaced the file since it was downloaded. */
-export const isOutdated = ({ subject }: Download, current: MediaSubject): boolean =>
-  subject.path !== current.path || subject.bytes !== current.bytes;
+/** Whether an editor has replaced the file since, and not merely corrected its stated size. */
+export const isOutdated = ({ subject, files }: Download, { path, bytes }: MediaSubject): boolean =>
+  ![subject, ...files].some(known => known.path === path && known.bytes === bytes);

@@ -8,8 +8,11 @@ export interface Localized<Value = string> {
   en: Value;
 }
 
+export const languageKey = (language: UiLanguage): keyof Localized =>
+  language === 'fa-AF' ? 'fa' : language;
+
 export const inLanguage = <Value>(values: Localized<Value>, language: UiLanguage): Value =>
-  values[language === 'fa-AF' ? 'fa' : language];
+  values[languageKey(language)];
 
 export type Direction = 'ltr' | 'rtl';
 

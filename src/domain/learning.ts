@@ -6,7 +6,7 @@ import { reachesGate } from './video';
 import type { Game } from './catalog';
 
 /** A clock that is set back must not make new work look older than old work. */
-const stampAfter = (last: number, now: number) => Math.max(now, last + 1);
+export const stampAfter = (last: number, now: number): number => Math.max(now, last + 1);
 
 export interface Viewing {
   positionSec: number;

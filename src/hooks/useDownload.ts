@@ -28,7 +28,7 @@ export const useDownload = (subject: MediaSubject) => {
       if (isSpaceTight(freeBytes, subject.bytes)) setQuestion({ kind: 'lowSpace', freeBytes });
       else startNow();
     },
-    remove: download?.status === 'done' ? () => setQuestion({ kind: 'delete' }) : removeNow,
+    remove: download?.status === 'failed' ? removeNow : () => setQuestion({ kind: 'delete' }),
     confirm() {
       setQuestion(null);
       if (question?.kind === 'delete') removeNow();

@@ -31,5 +31,11 @@ export const useLessonContent = (lessonId: string) => {
   // Offline, only the downloaded games have their pictures and sounds.
   const content: LessonContent | undefined =
     isStoredCurrent || !isOnline ? (stored ?? data) : (data ?? stored ?? undefined);
-  return { content, hasFailed: !content && isOnline && !isFetching, retry: () => void refetch() };
+  return {
+    content,
+    /** False for a download's copy that the server may be about to correct. */
+    isCurrent: isStoredCurrent || !isOnline || data !== undefined,
+    hasFailed: !content && isOnline && !isFetching,
+    retry: () => void refetch(),
+  };
 };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { isVideoDone } from '@/domain/progress';
-import { createPlayback } from '@/services/playback/playback';
+import { createPlayback, type Bookmark } from '@/services/playback/playback';
 import { useLearnerStore } from '@/store/learnerStore';
 import { findRecord, saveViewing, settleAgainst } from '@/store/progressActions';
 
@@ -10,20 +10,28 @@ import { useRequestSync } from './useSync';
 import type { Game } from '@/domain/catalog';
 import type { Step } from '@/domain/curriculum';
 
+const bookmarkIn = (lessonId: string): Bookmark => {
+  const record = findRecord(lessonId);
+  return {
+    positionSec: record?.videoPositionSec ?? 0,
+    watchedSec: record?.watchedMaxSec ?? 0,
+    isGated: !isVideoDone(record),
+  };
+};
+
 /** Joins a lesson's video to the learner's record. `games` is undefined until they have loaded. */
 export const useLessonPlayback = (step: Step, games: readonly Game[] | undefined) => {
   const requestSync = useRequestSync();
   const isWatched = useLearnerStore(state => isVideoDone(state.records.get(step.lesson.id)));
 
-  const [playback] = useState(() => {
-    const record = findRecord(step.lesson.id);
-    return createPlayback({
-      positionSec: record?.videoPositionSec ?? 0,
-      watchedSec: record?.watchedMaxSec ?? 0,
-      isGated: !isWatched,
-      onSave: viewing => saveViewing(step, viewing),
-    });
-  });
+  const [playback] = useState(() =>
+    createPlayback(bookmarkIn(step.lesson.id), viewing => void saveViewing(step, viewing))
+  );
+
+  useEffect(
+    () => useLearnerStore.subscribe(() => playback.adopt(bookmarkIn(step.lesson.id))),
+    [playback, step]
+  );
 
   useEffect(() => {
     if (isWatched && games) void settleAgainst(step, games);

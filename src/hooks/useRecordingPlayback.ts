@@ -12,12 +12,9 @@ export const useRecordingPlayback = (resourceId: string): Playback | undefined =
   useEffect(() => {
     void readListeningPosition({ phone }, resourceId).then(positionSec =>
       setPlayback(
-        createPlayback({
-          positionSec,
-          watchedSec: 0,
-          isGated: false,
-          onSave: viewing => saveListeningPosition({ phone }, resourceId, viewing.positionSec),
-        })
+        createPlayback({ positionSec, watchedSec: 0, isGated: false }, viewing =>
+          saveListeningPosition({ phone }, resourceId, viewing.positionSec)
+        )
       )
     );
   }, [phone, resourceId]);

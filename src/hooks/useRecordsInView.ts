@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useLearnerStore } from '@/store/learnerStore';
 
@@ -9,29 +9,19 @@ const currentRecords = (): ProgressRecords => useLearnerStore.getState().records
 
 /**
  * The learner's records, followed only while the screen is in view, so that a playing video does
- * not redraw the screens beneath it. `visit` counts returns, and `lastSeen` is from the one before.
+ * not redraw the screens beneath it. `visit` counts the times that it has come into view.
  */
 export const useRecordsInView = () => {
-  const [view, setView] = useState({
-    visit: 0,
-    records: currentRecords(),
-    lastSeen: currentRecords(),
-  });
-  const recordsOnLeaving = useRef(view.records);
+  const [records, setRecords] = useState(currentRecords);
+  const [visit, setVisit] = useState(0);
 
   useFocusEffect(
     useCallback(() => {
-      const lastSeen = recordsOnLeaving.current;
-      setView(({ visit }) => ({ visit: visit + 1, records: currentRecords(), lastSeen }));
-      const unsubscribe = useLearnerStore.subscribe(({ records }) =>
-        setView(shown => (shown.records === records ? shown : { ...shown, records }))
-      );
-      return () => {
-        unsubscribe();
-        recordsOnLeaving.current = currentRecords();
-      };
+      setVisit(count => count + 1);
+      setRecords(currentRecords());
+      return useLearnerStore.subscribe(state => setRecords(state.records));
     }, [])
   );
 
-  return view;
+  return { records, visit };
 };

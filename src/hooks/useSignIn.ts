@@ -27,6 +27,7 @@ export const useSignIn = (onReturn: () => void) => {
   const noteFailure = (error: Error | null) => {
     setFailure(error);
     startBar(refusalOf(error)?.retryAfterSec ?? 0);
+    if (refusalOf(error)?.reason === 'codeExpired') startResendWait(0);
   };
   const clearFailure = () => noteFailure(null);
 

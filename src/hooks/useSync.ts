@@ -3,7 +3,8 @@ import { useCallback, useEffect } from 'react';
 
 import { sync } from '@/services/account/sync';
 import { refusalOf } from '@/services/backend';
-import { useLearnerStore, type LearnerState } from '@/store/learnerStore';
+import { selectAccountId, selectIsAllSent } from '@/store/accountSelectors';
+import { useLearnerStore } from '@/store/learnerStore';
 
 import { useServices } from './useServices';
 
@@ -11,13 +12,10 @@ import type { Keep } from '@/domain/calls';
 
 const SYNC_KEY = 'sync';
 
-const accountIdOf = ({ learner }: LearnerState) =>
-  learner?.profile.authSubject ?? learner?.upgradingTo;
-
 const useSyncOptions = () => {
   const services = useServices();
   const profileId = useLearnerStore(state => state.learner?.profile.id);
-  const accountId = useLearnerStore(accountIdOf);
+  const accountId = useLearnerStore(selectAccountId);
   return queryOptions({
     queryKey: [SYNC_KEY, profileId, accountId],
     queryFn: () => sync(services),
@@ -45,12 +43,12 @@ export const useBackgroundSync = (): void => {
   }, [requestSync, unsentEdits]);
 };
 
-/** What the last sync needs from the learner. */
-export const useSyncNeeds = () => {
-  const { data, error } = useQuery({ ...useSyncOptions(), enabled: false });
-  const reason = refusalOf(error)?.reason;
+/** How the last try to sync went, and what it needs from the learner. */
+export const useLastSync = () => {
+  const { data, failureReason } = useQuery({ ...useSyncOptions(), enabled: false });
+  const reason = refusalOf(failureReason)?.reason;
   const needsSignIn = reason === 'signedOut' || reason === 'accountGone';
-  return { needsSignIn, choice: needsSignIn ? null : data };
+  return { hasFailed: failureReason !== null, needsSignIn, choice: needsSignIn ? null : data };
 };
 
 /** Finishes a guest's upgrade with their answer to which record to keep. */
@@ -62,14 +60,11 @@ export const useKeepRecord = () => {
   });
 };
 
-const isAllSaved = ({ learner, records }: LearnerState) =>
-  learner?.upgradingTo === null &&
-  Object.keys(learner.unsentEdits).length === 0 &&
-  ![...records.values()].some(record => record.dirty);
-
 /** Null for a guest, whose work goes nowhere. */
-export const useSyncStatus = () =>
-  useLearnerStore(state => {
-    if (!accountIdOf(state)) return null;
-    return isAllSaved(state) ? 'saved' : 'waiting';
-  });
+export const useSyncStatus = () => {
+  const accountId = useLearnerStore(selectAccountId);
+  const isAllSent = useLearnerStore(selectIsAllSent);
+  const { hasFailed } = useLastSync();
+  if (!accountId) return null;
+  return isAllSent && !hasFailed ? 'saved' : 'waiting';
+};

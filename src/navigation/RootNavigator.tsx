@@ -12,8 +12,10 @@ import { useLearnerStore } from '@/store/learnerStore';
 import { useSessionStore } from '@/store/sessionStore';
 
 import { loadLater, useLaterScreens } from './loadLater';
+import { TapShield } from './TapShield';
 
 import type { Routes } from './types';
+import type { ComponentProps } from 'react';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -42,6 +44,11 @@ const ONE_ADDRESS: LinkingOptions<Routes> = {
 /** Otherwise iOS takes a drag along the seek bar for a swipe back. */
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
+const shieldNewScreens: ComponentProps<typeof Stack.Navigator>['layout'] = ({
+  state,
+  children,
+}) => <TapShield screenKey={state.routes[state.index]?.key}>{children}</TapShield>;
+
 const useStage = () => {
   const hasLearner = useLearnerStore(state => state.learner !== null);
   const isSettingUp = useSessionStore(state => state.isSettingUp);
@@ -63,7 +70,7 @@ export const RootNavigator = () => {
       linking={ONE_ADDRESS}
       theme={THEME}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={shieldNewScreens} screenOptions={{ headerShown: false }}>
         {stage === 'arriving' && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -3,8 +3,10 @@ import { createElement, type ComponentType } from 'react';
 
 import { SplashScreen } from '@/screens/SplashScreen';
 import { UnreachableScreen } from '@/screens/UnreachableScreen';
+import { PATIENCE_MS, withDeadline } from '@/utils/deadline';
 
-const importLaterScreens = () => import('./laterScreens');
+/** The script is large for a slow line. Its download goes on past the deadline, for Retry to pick up. */
+const importLaterScreens = () => withDeadline(import('./laterScreens'), 3 * PATIENCE_MS);
 type LaterScreens = Awaited<ReturnType<typeof importLaterScreens>>;
 
 /** Not `React.lazy`, which could never try again after a failed download. */

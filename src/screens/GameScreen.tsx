@@ -35,6 +35,7 @@ const OpenGame = ({ step, params }: { step: Step; params: Routes['Game'] }) => {
       {round.turns.slice(0, 2).map(({ key, item }, index) => (
         <Question
           key={key}
+          lesson={step.lesson}
           game={game}
           item={item}
           isShown={index === 0}

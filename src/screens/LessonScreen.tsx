@@ -34,8 +34,8 @@ const OpenLesson = ({ step, navigation }: ScreenProps<'Lesson'> & { step: Step }
   const { t, titleOf } = useTranslator();
   const course = useCatalogStore(state => titleOf(state.curriculum.courses[courseSlug].titles));
   const subject = useMemo(() => lessonSubject(lesson), [lesson]);
-  const { content, hasFailed, retry } = useLessonContent(lesson.id);
-  const { playback, isWatched } = useLessonPlayback(step, content?.games);
+  const { content, isCurrent, hasFailed, retry } = useLessonContent(lesson.id);
+  const { playback, isWatched } = useLessonPlayback(step, isCurrent ? content?.games : undefined);
   const fullScreen = useFullScreen();
   const pictureHeight = useColumnWidth() * PICTURE_ASPECT;
   const [bodyHeight, setBodyHeight] = useState(0);

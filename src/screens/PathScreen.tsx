@@ -17,7 +17,7 @@ export const PathScreen = ({ navigation, route }: ScreenProps<'Path'>) => {
   const { titleOf } = useTranslator();
   const catalog = useCatalog();
   const path = catalog.curriculum.courses[route.params.courseSlug];
-  const { visit, records, lastSeen } = useRecordsInView();
+  const { visit, records } = useRecordsInView();
   const open = useCallback(
     (step: Step) => navigation.navigate('Lesson', { lessonId: step.lesson.id }),
     [navigation]
@@ -39,7 +39,7 @@ export const PathScreen = ({ navigation, route }: ScreenProps<'Path'>) => {
       {path.steps.length === 0 && <NoLessons catalog={catalog} />}
       {/* Each visit gets a new trail, which opens at the lesson that is current by then. */}
       {path.steps.length > 0 && visit > 0 && (
-        <Trail key={visit} path={path} records={records} lastSeen={lastSeen} onOpen={open} />
+        <Trail key={visit} path={path} records={records} onOpen={open} />
       )}
     </Screen>
   );

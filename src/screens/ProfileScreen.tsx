@@ -29,6 +29,7 @@ const ProfileForm = ({
   const form = useProfileForm(profile, waitingLesson !== undefined);
 
   const toVillage = isNewcomer ? finishSetup : () => navigation.popTo('Village');
+  const toSignUp = () => navigation.navigate('SignIn', { intent: 'signUp' });
   const goOn = waitingLesson ? () => navigation.replace('Lesson', waitingLesson) : toVillage;
 
   return (
@@ -66,7 +67,7 @@ const ProfileForm = ({
             />
           )}
         </View>
-        {!isSetup && <AccountSection profile={profile} />}
+        {!isSetup && <AccountSection onCreateAccount={() => form.saveFilled(toSignUp)} />}
       </ScreenBody>
       <LeaveGuard
         isActive={form.isDirty}

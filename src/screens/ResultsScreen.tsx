@@ -6,9 +6,9 @@ import { ResultsHero } from '@/components/results/ResultsHero';
 import { WhatIsNext } from '@/components/results/WhatIsNext';
 import { passes } from '@/domain/learning';
 import { nextMoveAfter } from '@/domain/nextMove';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useRecordsInView } from '@/hooks/useRecordsInView';
 import { useTranslator } from '@/hooks/useTranslator';
-import { useCatalogStore } from '@/store/catalogStore';
 
 import type { ScreenProps } from '@/navigation/types';
 
@@ -16,7 +16,7 @@ export const ResultsScreen = ({ navigation, route }: ScreenProps<'Results'>) => 
   const { lessonId, courseSlug, games, attempt } = route.params;
   const { t } = useTranslator();
   const { records } = useRecordsInView();
-  const course = useCatalogStore(state => state.curriculum.courses[courseSlug]);
+  const course = useCatalog().curriculum.courses[courseSlug];
 
   const failedGame = attempt && !passes(attempt.score, attempt.game) ? attempt.game : undefined;
   const move = nextMoveAfter(
@@ -24,7 +24,12 @@ export const ResultsScreen = ({ navigation, route }: ScreenProps<'Results'>) => 
     course,
     records
   );
-  const backToPath = () => navigation.popTo('Path', { courseSlug });
+
+  // After "Continue" there is no path beneath the lesson to go back to.
+  const backToPath = () => {
+    navigation.popToTop();
+    navigation.navigate('Path', { courseSlug });
+  };
 
   const mainAction = (): Omit<ButtonProps, 'variant'> => {
     switch (move.kind) {
@@ -40,8 +45,8 @@ export const ResultsScreen = ({ navigation, route }: ScreenProps<'Results'>) => 
           icon: 'play',
           label: t('results.nextLesson'),
           onPress() {
-            backToPath();
-            navigation.navigate('Lesson', { lessonId: move.step.lesson.id });
+            navigation.pop();
+            navigation.replace('Lesson', { lessonId: move.step.lesson.id });
           },
         };
       case 'courseDone':

@@ -35,11 +35,7 @@ export const VillageScreen = ({ navigation }: ScreenProps<'Village'>) => {
             course={courses[step.courseSlug]}
             step={step}
             isFirstEver={records.size === 0}
-            onPress={() => {
-              // By way of the path, which is where a lesson leads back to.
-              enter(step.courseSlug);
-              navigation.navigate('Lesson', { lessonId: step.lesson.id });
-            }}
+            onPress={() => navigation.navigate('Lesson', { lessonId: step.lesson.id })}
           />
         ) : (
           <NothingToContinue catalog={catalog} />

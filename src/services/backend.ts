@@ -11,7 +11,7 @@ export interface CatalogServer {
   fetchLessonContent(lessonId: string): Promise<LessonContent>;
 }
 
-/** The server, as one account. Each call is refused with `signedOut` unless that account is signed in. */
+/** The server, as one account. Each call is refused unless that account exists and is signed in. */
 export interface AccountServer {
   fetchProfile(): Promise<{ profile: Profile; progressSyncedAt: number }>;
   updateProfile(edits: Partial<EditableProfile>): Promise<void>;

@@ -2,18 +2,24 @@ import {
   recordAttempt,
   recordViewing,
   settleLesson,
+  stampAfter,
   type Attempt,
   type Viewing,
 } from '@/domain/learning';
-import { startProgress, type Progress } from '@/domain/progress';
+import { isCompleted, startProgress, type Progress } from '@/domain/progress';
+import { lastActiveAt } from '@/domain/totals';
 
 import { saveRecords, useLearnerStore } from './learnerStore';
+import { useNewsStore } from './newsStore';
 
 import type { Game } from '@/domain/catalog';
 import type { Step } from '@/domain/curriculum';
 
 export const findRecord = (lessonId: string): Progress | undefined =>
   useLearnerStore.getState().records.get(lessonId);
+
+/** Never before earlier work, so that "Continue" stays right when the clock is set back. */
+const now = () => stampAfter(lastActiveAt(useLearnerStore.getState().records) ?? 0, Date.now());
 
 const updateRecord = async (
   { lesson, courseSlug }: Step,
@@ -23,8 +29,10 @@ const updateRecord = async (
   if (!profile) return;
   const before = findRecord(lesson.id);
   const after = change(
-    before ?? startProgress({ profileId: profile.id, lessonId: lesson.id, courseSlug }, Date.now())
+    before ?? startProgress({ profileId: profile.id, lessonId: lesson.id, courseSlug }, now())
   );
+  if (isCompleted(after) && !isCompleted(before))
+    useNewsStore.setState({ completedLessonId: lesson.id });
   if (after !== before) await saveRecords(profile, [{ ...after, dirty: true }]);
 };
 
@@ -32,10 +40,10 @@ const updateRecord = async (
 export const startLesson = (step: Step): Promise<void> => updateRecord(step, record => record);
 
 export const saveViewing = (step: Step, viewing: Viewing): Promise<void> =>
-  updateRecord(step, record => recordViewing(record, viewing, Date.now()));
+  updateRecord(step, record => recordViewing(record, viewing, now()));
 
 export const saveAttempt = (step: Step, attempt: Attempt): Promise<void> =>
-  updateRecord(step, record => recordAttempt(record, attempt, Date.now()));
+  updateRecord(step, record => recordAttempt(record, attempt, now()));
 
 /** Completes a lesson that has no games left to pass. */
 export const settleAgainst = (step: Step, games: readonly Pick<Game, 'id'>[]): Promise<void> =>

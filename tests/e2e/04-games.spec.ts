@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { completed, itemsOf, watched } from './support/samples';
+import { completed, itemsOf, lessonOf, watched } from './support/samples';
 import { test } from './support/test';
 
 const openGames = async (
@@ -221,4 +221,33 @@ test('a game none of whose files exist does not hold the lesson up', async ({ op
   await expect(phone.text('This game is not ready yet')).toBeVisible();
   await phone.tap('next');
   await expect(phone.text('Lesson 2 is open')).toBeVisible();
+});
+
+test('a host that has lost every file gets Retry, not a game of skipped items', async ({
+  openApp,
+  media,
+}) => {
+  const phone = await openGames(openApp, 'quran-1', { media });
+  media.fail(lessonOf('quran-1').videoPath, 'missing');
+  for (const item of itemsOf('quran-1-game-1')) media.fail(item.promptAudioPath, 'missing');
+  await phone.tap('play-games');
+  await expect(phone.see('retry')).toBeVisible();
+  await expect(phone.see('turn-count')).toHaveText('1 of 6');
+});
+
+test('a double tap on the last Next does not land on Results', async ({ openApp }) => {
+  const phone = await openGames(openApp, 'math-4', { prepare: page => page.clock.install() });
+  await phone.tap('play-games');
+  for (let turn = 1; turn <= 4; turn++) {
+    await phone.answer(true);
+    if (turn < 4) await phone.tap('next');
+  }
+  const { x, y, width, height } = await phone.see('next').boundingBox();
+  await phone.page.clock.pauseAt(Date.now() + 5000);
+  for (let taps = 0; taps < 2; taps++) {
+    await phone.page.mouse.click(x + width / 2, y + height / 2);
+    await expect(phone.see('score')).toBeVisible();
+    await phone.page.clock.runFor(250);
+  }
+  await expect(phone.see('score')).toHaveText('100');
 });

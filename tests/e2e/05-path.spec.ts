@@ -102,3 +102,17 @@ test('a path of 1,000 lessons mounts only the nodes near the screen', async ({
   await expect(phone.see('lesson-dari-701')).toBeInViewport({ ratio: 1 });
   expect(await phone.page.getByTestId(/^lesson-/).count()).toBeLessThan(25);
 });
+
+test("after Continue and a finished lesson, the browser's Back button goes one screen at a time", async ({
+  openApp,
+}) => {
+  const phone = await openApp({ guest: { records: [watched('math-4')] } });
+  await phone.tap('continue', 'play-games');
+  await phone.playGame();
+  await phone.tap('back-to-path', 'lesson-math-5');
+  await phone.expectLoaded();
+  await phone.page.goBack();
+  await phone.expectLesson('math-5', 'available');
+  await phone.page.goBack();
+  await expect(phone.see('house-math')).toBeVisible();
+});

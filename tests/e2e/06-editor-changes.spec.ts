@@ -67,6 +67,7 @@ test('unpublished and malformed lessons leave the path, open the next, and keep 
   catalog,
 }) => {
   await catalog.edit({
+    'units/dari-unit-1': { theme: 'day' },
     'lessons/dari-1': { titles: 'Alef' },
     'lessons/dari-2': { published: false },
   });

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, loseOneReply, newNumber, onServer, SERVER } from './support/accounts';
+import { createAccount, loseReplies, newNumber, onServer, SERVER } from './support/accounts';
 import { completed, completedUpTo } from './support/samples';
 import { test } from './support/test';
-import { latestCode } from '../support/emulator';
+import { callFunction, latestCode, signIn } from '../support/emulator';
 
 const inPersianDigits = text => text.replace(/\d/g, digit => '۰۱۲۳۴۵۶۷۸۹'[digit]);
 const statesOn = async number =>
@@ -133,7 +133,7 @@ test('an upgrade that is cut off, then loses its reply, goes on by itself and as
 
   await phone.page.goto('about:blank');
   await phone.page.unroute('**/claimGuest');
-  await loseOneReply(phone.page, 'claimGuest');
+  await loseReplies(phone.page, 'claimGuest');
   await phone.page.goto('/');
   await phone.expectSynced();
   expect(await statesOn(number)).toEqual(THREE_COMPLETED);
@@ -200,4 +200,54 @@ test("a guest's work returns with the Guest button after a logout, and not after
 
   await phone.tap('go-profile', 'delete-account', 'confirm', 'go-guest', 'guest-start', 'later');
   await expect(phone.see('total-score')).toHaveText('0');
+});
+
+test('a phone that was off when its account was deleted clears its copy at launch', async ({
+  openApp,
+}) => {
+  const number = await createAccount(completedUpTo(1));
+  const phone = await openApp();
+  await phone.logIn(number);
+  await expect(phone.see('total-score')).toHaveText('100');
+  await phone.page.goto('about:blank');
+  await callFunction('deleteAccount', {}, (await signIn(number)).idToken);
+
+  await phone.page.goto('/');
+  await expect(phone.see('go-login')).toBeVisible({ timeout: 30_000 });
+  await expect.poll(() => phone.stored(`learner/${number}/profile`)).toBeUndefined();
+});
+
+test('deleting during an upgrade whose replies were lost removes the account from the server', async ({
+  openApp,
+}) => {
+  const number = newNumber();
+  const phone = await startUpgrade(openApp, completedUpTo(3));
+  await loseReplies(phone.page, 'claimGuest', Infinity);
+  await phone.enterCodeFor(number);
+  await expect.poll(() => statesOn(number)).toEqual(THREE_COMPLETED);
+
+  await phone.tap('go-profile', 'delete-account');
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.tap('confirm');
+  await expect(phone.see('go-login')).toBeVisible({ timeout: 30_000 });
+  expect(await onServer(number)).toBeNull();
+});
+
+test('a sign-in that ends after a guest has taken the phone does not claim that guest', async ({
+  openApp,
+}) => {
+  const number = newNumber();
+  const phone = await openApp({ guest: { records: completedUpTo(3) } });
+  await phone.tap('go-profile', 'log-out', 'go-sign-up');
+  await phone.requestCode(number);
+  const heldCall = new Promise(hold => phone.page.route('**/verifyCode', hold));
+  await phone.see('code').fill(await latestCode(number));
+  await phone.tap('verify', 'back', 'go-guest', 'guest-start');
+  await expect(phone.see('total-score')).toHaveText('300');
+
+  await (await heldCall).continue();
+  await expect(phone.see('sms')).toBeHidden();
+  await phone.tap('go-profile');
+  await expect(phone.see('create-account')).toBeVisible();
+  expect(await statesOn(number)).toEqual([]);
 });

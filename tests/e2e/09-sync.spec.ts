@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, loseOneReply, onServer } from './support/accounts';
+import { createAccount, loseReplies, onServer } from './support/accounts';
 import { watched } from './support/samples';
 import { test } from './support/test';
 
@@ -38,7 +38,7 @@ test('a lesson finished in one browser shows in another, even if the first reply
 }) => {
   const number = await createAccount([watched('quran-1')]);
   const [first, second] = [await phoneOf(openApp, number), await phoneOf(openApp, number)];
-  await loseOneReply(first.page, 'mergeProgress');
+  await loseReplies(first.page, 'mergeProgress');
   await first.tap('continue');
   await playAndReturn(first);
   await first.expectSynced();
@@ -82,7 +82,7 @@ test('a position saved later wins over one from a phone whose clock is a year ah
   const rewindAndLeave = async (phone, expectedSec) => {
     await phone.tap('continue');
     await phone.expectLoaded();
-    await phone.tap('rewind', 'back', 'back');
+    await phone.tap('rewind', 'back');
     await expect.poll(recordOn(number, 'dari-3')).toMatchObject({ videoPositionSec: expectedSec });
     await phone.expectSynced();
   };
@@ -172,4 +172,22 @@ test('a lost sign-in asks for a new code and keeps all local work', async ({ ope
   await phone.expectSynced();
   await expect(phone.see('sign-in-again')).toBeHidden();
   expect(await recordOn(number, 'quran-1')()).toMatchObject({ state: 'completed' });
+});
+
+test('a first pull that fails says so, and a lesson opened meanwhile takes up its position', async ({
+  openApp,
+}) => {
+  const number = await createAccount([watched('dari-1', 15)]);
+  const phone = await openApp();
+  await phone.page.route(/batchGet/, route =>
+    route.request().postData().includes('/profiles/') ? route.abort() : route.continue()
+  );
+  await phone.logIn(number);
+  await expect(phone.text('have not arrived yet')).toBeVisible();
+  await expect(phone.see('sync-waiting')).toBeVisible();
+
+  await phone.tap('continue');
+  await expect(phone.see('clock')).toHaveText('0:00 / 0:28');
+  await phone.page.unrouteAll();
+  await expect(phone.see('clock')).toHaveText('0:15 / 0:28', { timeout: 40_000 });
 });

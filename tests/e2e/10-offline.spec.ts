@@ -68,10 +68,14 @@ test('offline, a lesson that is not downloaded says so, and recovers when the ne
   await phone.setOffline(true);
   await phone.tap('lesson-dari-1');
   await expect(phone.text('Connect to watch, or download when online')).toBeVisible();
+  await expect(phone.see('play-pause')).toBeDisabled();
+  await phone.tap('download');
+  await expect(phone.see('cancel-download')).toContainText('waiting');
 
   await phone.setOffline(false);
   await phone.expectLoaded();
   await expect(phone.see('play-games')).toBeEnabled();
+  await expect(phone.see('delete-download')).toBeVisible();
 });
 
 for (const fault of ['cut', 'stall', 'short', 'loginPage', 'refuse', 'missing']) {
@@ -106,7 +110,7 @@ test('a download that is cancelled or killed halfway leaves no file', async ({
   };
 
   await startAndReachHalf();
-  await phone.tap('cancel-download');
+  await phone.tap('cancel-download', 'confirm');
   await expect.poll(phone.files).toEqual([]);
 
   await startAndReachHalf();
@@ -163,7 +167,7 @@ test('a broken stream falls back to the download at the same position', async ({
   // A video that an editor has since replaced is the one that streams first.
   await catalog.edit({ 'lessons/dari-3': { videoBytes: 1, 'titles.en': 'Replaced' } });
   media.fail(lessonOf('dari-3').videoPath, 'cut');
-  await phone.tap('back');
+  await phone.tap('back', 'house-dari');
   await phone.expectLesson('dari-3', 'Replaced');
   await phone.tap('lesson-dari-3');
   await expect(phone.video()).toHaveAttribute('src', /^http/);
@@ -186,7 +190,7 @@ test('a download plays first; if the system removes it, the stream takes over an
 
   await phone.tap('back');
   await removeVideoFiles(phone);
-  await phone.tap('lesson-dari-3');
+  await phone.tap('continue');
   await expect(phone.video()).toHaveAttribute('src', /^http/);
   await expect.poll(phone.position).toBe(135);
 
@@ -205,6 +209,7 @@ test('Downloads keeps an unpublished lesson, and deletes one or all without touc
     'download',
     `download-${sheet.id}`,
     'back',
+    'house-dari',
     'lesson-dari-1',
     'download',
     'back',

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { originOf, PROJECT_ID } from '../../dev/stack/addresses';
 import { jsonPost, requestJson } from '../../dev/stack/request';
-import { adminFirestore } from '../support/emulator';
+import { adminFirestore, callFunction } from '../support/emulator';
 import { completed, guestWith, manyRecords, signInLearner } from './support/learner';
 import { outcomeOf } from './support/outcome';
 
@@ -89,4 +89,15 @@ test('deleting, at the same moment as a sync, leaves nothing', async () => {
   await Promise.all([outcomeOf(learner.merge(...manyRecords(100))), learner.deleteAccount()]);
 
   expect(await remainsOf(learner)).toEqual(NOTHING);
+});
+
+test('asking, signed out, whether an account exists tells only that, and only by its uid', async () => {
+  const learner = await learnerWithLessons();
+  const ask = uid => callFunction('accountExists', { uid });
+  expect(await ask(learner.uid)).toEqual({ exists: true });
+  expect(await outcomeOf(ask(`${learner.uid}/progress/lesson`))).toBe('invalid');
+
+  await learner.deleteAccount();
+
+  expect(await ask(learner.uid)).toEqual({ exists: false });
 });

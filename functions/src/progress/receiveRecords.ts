@@ -5,7 +5,7 @@ import type { Progress } from '@/domain/progress';
 /** An upload as the server believes it: the caller's own, one record a lesson, none from the future. */
 export const receiveRecords = (uid: string, uploaded: readonly Progress[]): Progress[] => {
   const now = Date.now();
-  const byLesson = new Map<string, Progress>();
+  const received = new Map<string, Progress>();
   for (const sent of uploaded) {
     const record = {
       ...sent,
@@ -14,7 +14,7 @@ export const receiveRecords = (uid: string, uploaded: readonly Progress[]): Prog
       updatedAt: Math.min(sent.updatedAt, now),
     };
     // Merging a record with itself derives its stars and puts its games in order.
-    byLesson.set(record.lessonId, mergeRecords(byLesson.get(record.lessonId) ?? record, record));
+    received.set(record.lessonId, mergeRecords(received.get(record.lessonId) ?? record, record));
   }
-  return [...byLesson.values()];
+  return [...received.values()];
 };

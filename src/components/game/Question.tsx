@@ -11,9 +11,10 @@ import { EmptyState } from '../common/EmptyState';
 import { RetryButton } from '../common/RetryButton';
 import { Spinner } from '../common/Spinner';
 
-import type { Game, GameItem, GameOption } from '@/domain/catalog';
+import type { Game, GameItem, GameOption, Lesson } from '@/domain/catalog';
 
 interface QuestionProps {
+  lesson: Lesson;
   game: Game;
   item: GameItem;
   /** The next question is mounted unseen, so that its files are ready when its turn comes. */
@@ -24,9 +25,9 @@ interface QuestionProps {
 }
 
 export const Question = memo(
-  ({ game, item, isShown, chosenOptionId, onChoose, onMissing }: QuestionProps) => {
+  ({ lesson, game, item, isShown, chosenOptionId, onChoose, onMissing }: QuestionProps) => {
     const { t } = useTranslator();
-    const { media, hasFailed, retry } = useItemMedia(game, item, onMissing);
+    const { media, hasFailed, retry } = useItemMedia(lesson, game, item, onMissing);
 
     if (!isShown) return null;
     if (hasFailed) {

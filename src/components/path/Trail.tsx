@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { stepBefore, type CoursePath, type Step } from '@/domain/curriculum';
 import { completionOf } from '@/domain/totals';
 import { currentStep, stateOfStep } from '@/domain/unlocking';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useSoundEffect } from '@/hooks/useSoundEffect';
+import { clearNews, useNewsStore } from '@/store/newsStore';
 
 import { LessonStretch } from './LessonStretch';
 import { TRAIL_RUN_MS, TrailLine } from './TrailLine';
@@ -13,23 +15,25 @@ import { laneOf, trailRowsOf, type TrailRow } from './trailRows';
 import { UnitStretch } from './UnitStretch';
 
 import type { NodeState } from './NodeDisc';
-import type { CoursePath, Step } from '@/domain/curriculum';
 import type { ProgressRecords } from '@/domain/progress';
 
 interface TrailProps {
   path: CoursePath;
   records: ProgressRecords;
-  /** The records when the path was last in view. */
-  lastSeen: ProgressRecords;
   onOpen(step: Step): void;
 }
 
 /** Opens at the current lesson, and mounts only the rows near the screen. */
-export const Trail = ({ path, records, lastSeen, onOpen }: TrailProps) => {
+export const Trail = ({ path, records, onOpen }: TrailProps) => {
   const width = useColumnWidth();
   const rows = useMemo(() => trailRowsOf(path), [path]);
   const current = currentStep(path, records);
-  const isCurrentNew = current !== undefined && stateOfStep(path, current, lastSeen) === 'locked';
+  const [{ completedLessonId }] = useState(useNewsStore.getState);
+  const isCurrentNew =
+    current !== undefined &&
+    !records.has(current.lesson.id) &&
+    stepBefore(path, current)?.lesson.id === completedLessonId;
+  useEffect(clearNews, []);
   useSoundEffect('unlock', isCurrentNew, TRAIL_RUN_MS);
 
   const nodeStateOf = (step: Step): NodeState => {

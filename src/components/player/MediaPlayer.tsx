@@ -1,8 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { useCallback, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsInForeground } from '@/hooks/useDeviceState';
 import { useMediaSource } from '@/hooks/useMediaSource';
 
 import { OutOfReach } from './OutOfReach';
@@ -34,7 +35,15 @@ export const MediaPlayer = ({
 }: MediaPlayerProps) => {
   const source = useMediaSource(subject);
   const { uri, attempt, isOutOfReach, retry } = source;
-  useFocusEffect(useCallback(() => playback.pause, [playback]));
+  const isFocused = useIsFocused();
+  const isInView = useIsInForeground() && isFocused;
+
+  useEffect(() => {
+    if (isInView) return undefined;
+    playback.pause();
+    // A headset's button must not start it where nobody is watching.
+    return playback.state.subscribe(state => state.wantsToPlay && playback.pause());
+  }, [isInView, playback]);
 
   return (
     <View className="grow">
@@ -51,7 +60,7 @@ export const MediaPlayer = ({
           </>
         )}
       </View>
-      <PlayerControls playback={playback} fullScreen={fullScreen} />
+      <PlayerControls playback={playback} fullScreen={fullScreen} canPlay={!isOutOfReach} />
     </View>
   );
 };

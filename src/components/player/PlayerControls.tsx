@@ -29,10 +29,11 @@ const Clock = ({ playback }: { playback: Playback }) => {
 
 interface PlayerControlsProps {
   playback: Playback;
+  canPlay: boolean;
   fullScreen?: FullScreen;
 }
 
-export const PlayerControls = ({ playback, fullScreen }: PlayerControlsProps) => {
+export const PlayerControls = ({ playback, canPlay, fullScreen }: PlayerControlsProps) => {
   const { t } = useTranslator();
   const isPlaying = useStore(playback.state, state => state.wantsToPlay);
 
@@ -46,6 +47,7 @@ export const PlayerControls = ({ playback, fullScreen }: PlayerControlsProps) =>
           testID="play-pause"
           icon={isPlaying ? 'pause' : 'play'}
           label={t(isPlaying ? 'player.pause' : 'player.play')}
+          disabled={!canPlay && !isPlaying}
           onPress={isPlaying ? playback.pause : playback.play}
         />
         <IconButton

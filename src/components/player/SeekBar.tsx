@@ -36,7 +36,7 @@ export const SeekBar = ({ playback }: { playback: Playback }) => {
     .onBegin(seekToPoint)
     .onUpdate(seekToPoint);
   const keyboard = {
-    onKeyDown: ({ key }: { key: string }) => playback.seekBy(KEY_STEPS[key] ?? 0),
+    onKeyDown: ({ key }: { key: string }) => KEY_STEPS[key] && playback.seekBy(KEY_STEPS[key]),
   };
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,23 +6,24 @@ import { useServices } from '@/hooks/useServices';
 import { useSyncStatus } from '@/hooks/useSync';
 import { useTranslator } from '@/hooks/useTranslator';
 import { deleteAccount, logOut } from '@/services/account/accountActions';
+import { refusalOf } from '@/services/backend';
 
 import { SYNC_LOOKS } from './syncLooks';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Row } from '../common/Row';
 
-import type { Profile } from '@/domain/profile';
-import type { Navigation } from '@/navigation/types';
-
-export const AccountSection = ({ profile }: { profile: Profile }) => {
-  const navigation = useNavigation<Navigation>();
+export const AccountSection = ({ onCreateAccount }: { onCreateAccount(): void }) => {
   const services = useServices();
   const { t } = useTranslator();
   const syncStatus = useSyncStatus();
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
   const leaving = useMutation({ mutationFn: () => logOut(services) });
-  const deleting = useMutation({ mutationFn: () => deleteAccount(services, profile) });
+  const deleting = useMutation({ mutationFn: () => deleteAccount(services) });
+  const whyNotDeleted =
+    refusalOf(deleting.error)?.reason === 'signedOut'
+      ? 'account.signInToDelete'
+      : 'common.serverAway';
 
   return (
     <View className="gap-3 border-t border-line pt-4">
@@ -35,7 +35,7 @@ export const AccountSection = ({ profile }: { profile: Profile }) => {
           variant="plain"
           icon="person-add"
           label={t('account.create')}
-          onPress={() => navigation.navigate('SignIn', { intent: 'signUp' })}
+          onPress={onCreateAccount}
         />
       )}
       <Button
@@ -57,7 +57,7 @@ export const AccountSection = ({ profile }: { profile: Profile }) => {
         <ConfirmDialog
           title={t('account.deleteTitle')}
           body={t('account.deleteBody')}
-          problem={deleting.isError ? t('common.serverAway') : undefined}
+          problem={deleting.isError ? t(whyNotDeleted) : undefined}
           confirm={{
             icon: 'trash',
             label: t('common.delete'),

@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 
-import { useSyncNeeds } from '@/hooks/useSync';
+import { useLastSync } from '@/hooks/useSync';
 import { useTranslator } from '@/hooks/useTranslator';
+import { useLearnerStore } from '@/store/learnerStore';
 
 import { RecordChoiceDialog } from './RecordChoiceDialog';
 import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 
 import type { Navigation } from '@/navigation/types';
 
@@ -12,12 +14,13 @@ import type { Navigation } from '@/navigation/types';
 export const AccountPrompts = () => {
   const navigation = useNavigation<Navigation>();
   const { t } = useTranslator();
-  const { needsSignIn, choice } = useSyncNeeds();
+  const { hasFailed, needsSignIn, choice } = useLastSync();
+  const hasNeverPulled = useLearnerStore(state => state.learner?.pulledUpTo === 0);
   const isFocused = useIsFocused();
 
   if (choice && isFocused) return <RecordChoiceDialog choice={choice} />;
-  return (
-    needsSignIn && (
+  if (needsSignIn) {
+    return (
       <Button
         testID="sign-in-again"
         variant="plain"
@@ -25,6 +28,8 @@ export const AccountPrompts = () => {
         label={t('account.signInAgain')}
         onPress={() => navigation.navigate('SignIn', { intent: 'login' })}
       />
-    )
-  );
+    );
+  }
+  // Without a word, an empty Village after logging in would look like lost work.
+  return hasFailed && hasNeverPulled && <Notice>{t('account.notFetched')}</Notice>;
 };

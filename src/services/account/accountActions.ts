@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import { blankProfile, preferencesSchema, type Profile } from '@/domain/profile';
+import { blankProfile, preferencesSchema } from '@/domain/profile';
 import { saveLearner, useLearnerStore } from '@/store/learnerStore';
 import { openSession, useSessionStore } from '@/store/sessionStore';
 import { withDeadline } from '@/utils/deadline';
 
 import { dropSignIn, eraseFromDevice, leaveDevice } from './leave';
 import { sync } from './sync';
+import { refusalOf } from '../backend';
 
 import type { Services } from '../services';
 
@@ -24,11 +25,15 @@ export const enterAsGuest = async (): Promise<void> => {
 };
 
 /** A guest stays a guest here; sync moves them into the account. */
-export const signIn = async ({ connect }: Services, phone: string, code: string): Promise<void> => {
-  const backend = await connect();
+export const signIn = async (services: Services, phone: string, code: string): Promise<void> => {
+  const askerId = useLearnerStore.getState().learner?.profile.id;
+  const backend = await services.connect();
   const profile = await backend.signIn({ phone, code, preferences: currentPreferences() });
+
   const { learner } = useLearnerStore.getState();
-  if (learner?.profile.isGuest) await saveLearner({ ...learner, upgradingTo: profile.id });
+  const hasChangedHands = learner?.profile.id !== askerId;
+  if (hasChangedHands) dropSignIn(services);
+  else if (learner?.profile.isGuest) await saveLearner({ ...learner, upgradingTo: profile.id });
   else await openSession(profile);
 };
 
@@ -46,9 +51,21 @@ export const logOut = async (services: Services): Promise<void> => {
   await leaveDevice(services);
 };
 
+const ignoreAccountGone = (error: unknown) => {
+  if (refusalOf(error)?.reason !== 'accountGone') throw error;
+};
+
 /** The device is cleared only once the server has confirmed. A guest has nothing there. */
-export const deleteAccount = async (services: Services, profile: Profile): Promise<void> => {
-  if (profile.authSubject)
-    await (await services.connect()).account(profile.authSubject).deleteAccount();
+export const deleteAccount = async (services: Services): Promise<void> => {
+  // An upgrade that was cut off may have put the guest's data on the server already.
+  if (useLearnerStore.getState().learner?.upgradingTo)
+    await sync(services).catch(ignoreAccountGone);
+
+  const profile = useLearnerStore.getState().learner?.profile;
+  if (!profile) return;
+  if (profile.authSubject) {
+    const backend = await services.connect();
+    await backend.account(profile.authSubject).deleteAccount().catch(ignoreAccountGone);
+  }
   await eraseFromDevice(services, profile);
 };

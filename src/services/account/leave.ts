@@ -1,4 +1,4 @@
-import { eraseLearner } from '@/store/learnerStore';
+import { eraseLearner, useLearnerStore } from '@/store/learnerStore';
 import { closeSession } from '@/store/sessionStore';
 
 import { deleteAllDownloads } from '../downloads/downloadQueue';
@@ -23,6 +23,6 @@ export const leaveDevice = async (services: Services): Promise<void> => {
 
 /** Removes the learner's profile, progress and the downloads from this device. */
 export const eraseFromDevice = async (services: Services, profile: Profile): Promise<void> => {
-  await leaveDevice(services);
+  if (useLearnerStore.getState().learner?.profile.id === profile.id) await leaveDevice(services);
   await Promise.all([eraseLearner(profile), deleteAllDownloads(services)]);
 };

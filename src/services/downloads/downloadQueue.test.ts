@@ -104,6 +104,12 @@ test("a download still plays first after the app's folder has moved", async () =
   ]);
 });
 
+test('a download stays first when its stated size is corrected, but not when its file is replaced', async () => {
+  await startDownload(services, { ...a, bytes: 7 });
+  expect((await listSubjectSources(services, a))[0]).toMatch(/^file:/);
+  expect((await listSubjectSources(services, { ...a, path: 'b.mp4' }))[0]).toBe('b.mp4');
+});
+
 test('at launch, a download that lost a file is offered again, and strays are removed', async () => {
   await Promise.all([startDownload(services, a), startDownload(services, b)]);
   const { localUri } = findDownload(a).files.at(-1);

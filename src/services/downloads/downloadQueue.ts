@@ -18,8 +18,9 @@ import {
 import { untilAborted } from '@/utils/deadline';
 
 import { planDownload } from './planDownload';
-import { auditFiles, removeUnlisted } from './tidyFiles';
+import { auditFiles, isIntact, removeUnlisted } from './tidyFiles';
 import { transferFile } from './transferFile';
+import { whenOnline } from '../device/whenOnline';
 
 import type { Services } from '../services';
 
@@ -49,15 +50,17 @@ const transferAll = async (services: Services, download: Download, signal: Abort
 const run = async (services: Services, subject: MediaSubject, signal: AbortSignal) => {
   if (signal.aborted) return;
   let download = emptyDownload(subject, 'downloading');
-  showDownload(download);
-
   let outcome = emptyDownload(subject, 'failed');
   try {
+    await untilAborted(whenOnline(), signal);
+    showDownload(download);
     const plan = await untilAborted(planDownload(services, subject), signal);
     download = { ...download, ...plan };
     showDownload(download);
     await transferAll(services, download, signal);
-    outcome = { ...download, status: 'done', progress: 1, downloadedAt: Date.now() };
+    if (await isIntact(services.files, download)) {
+      outcome = { ...download, status: 'done', progress: 1, downloadedAt: Date.now() };
+    }
   } catch {
     // Whatever went wrong, the learner is offered Retry.
   }

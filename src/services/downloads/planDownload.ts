@@ -38,7 +38,11 @@ const planGames = async (media: MediaStore, games: PlayableGame[]) => {
       itemMediaPaths(item, game.kind).every(path => existing.has(path))
     ),
   }));
-  return { files, games: playable.filter(game => game.items.length > 0) };
+  return {
+    files,
+    games: playable.filter(game => game.items.length > 0),
+    isWhole: paths.every(path => existing.has(path)),
+  };
 };
 
 /** Every file that a lesson or a resource needs offline. */
@@ -51,7 +55,11 @@ export const planDownload = async (
 
   const { revision } = useCatalogStore.getState();
   const content = await (await connect()).fetchLessonContent(subject.id);
-  const { files, games } = await planGames(media, content.games);
-  // The video goes last, so that a small file's failure never wastes it.
-  return { files: [...files, mainFile], content: { ...content, games, revision } };
+  const { files, games, isWhole } = await planGames(media, content.games);
+  return {
+    // The video goes last, so that a small file's failure never wastes it.
+    files: [...files, mainFile],
+    // A missing file may yet be uploaded, which changes no revision.
+    content: { ...content, games, revision: isWhole ? revision : null },
+  };
 };

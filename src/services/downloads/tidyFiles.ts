@@ -18,7 +18,7 @@ export const removeUnlisted = async (files: FileStore, names: readonly string[])
   await Promise.allSettled(names.filter(name => !listed.has(name)).map(name => files.remove(name)));
 };
 
-const isIntact = async (files: FileStore, download: Download) => {
+export const isIntact = async (files: FileStore, download: Download): Promise<boolean> => {
   const checks = download.files.map(
     async file => (await files.sizeOf(file.localUri)) === file.bytes
   );

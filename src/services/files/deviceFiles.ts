@@ -10,6 +10,7 @@ import { FOLDER_NAME, PDF_TYPE, type FileStore } from './fileStore';
 const GRANT_READ_URI_PERMISSION = 1;
 
 // iOS copies the documents folder to iCloud, and what a learner studies is private.
+// The price is that iOS may clear its cache folder; the launch audit then offers those again.
 const folder = () =>
   new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, FOLDER_NAME);
 const fileNamed = (name: string) => new File(folder(), name);

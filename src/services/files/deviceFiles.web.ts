@@ -79,6 +79,7 @@ export const deviceFiles: FileStore = {
   async showPdf(name) {
     // The type is fixed here, so that no file can run as a page of the app's own origin.
     const pdf = new Blob([await read(name)], { type: PDF_TYPE });
+    // The address is never revoked, since the viewer reads it again to save or print.
     window.open(URL.createObjectURL(pdf), '_blank', 'noopener');
   },
 };

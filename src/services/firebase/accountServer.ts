@@ -35,8 +35,9 @@ export const createAccountServer = (
     <Args extends unknown[], Result>(request: (...args: Args) => Promise<Result>) =>
     async (...args: Args) => {
       await withDeadline(auth.authStateReady());
-      if (auth.currentUser?.uid !== uid) throw new RefusedError({ reason: 'signedOut' });
-      return request(...args);
+      if (auth.currentUser?.uid === uid) return request(...args);
+      const { exists } = await callFunction(functions, 'accountExists', { uid });
+      throw new RefusedError({ reason: exists ? 'signedOut' : 'accountGone' });
     };
 
   return {

@@ -11,12 +11,12 @@ import {
   byId,
   CATALOG_REVISION_PATH,
   courseSchema,
+  forgivingUnitSchema,
   gameItemSchema,
   gameSchema,
   keepValid,
   lessonSchema,
   resourceSchema,
-  unitSchema,
   type CatalogCollection,
 } from '@/domain/catalog';
 import { assembleGames } from '@/domain/lessonContent';
@@ -56,7 +56,7 @@ export const createCatalogServer = ({ firestore }: FirebaseClients): CatalogServ
       ]);
       return {
         courses: keepValid(courseSchema, courses),
-        units: keepValid(unitSchema, units),
+        units: keepValid(forgivingUnitSchema, units),
         lessons: keepValid(lessonSchema, lessons),
       };
     },

@@ -7,7 +7,7 @@ import { listSources, localNameOf } from './sources';
 import { openClip, type Clip } from '../audio/clip';
 
 import type { Services } from '../services';
-import type { Game, GameItem } from '@/domain/catalog';
+import type { Game, GameItem, Lesson } from '@/domain/catalog';
 
 /** An editor's photograph must not exhaust a cheap phone's memory. */
 const PICTURE_BOUNDS = { maxWidth: 512, maxHeight: 512 };
@@ -27,16 +27,23 @@ const loadClip = async (uri: string) => {
 
 const loadPicture = (uri: string) => withDeadline(Image.loadAsync({ uri }, PICTURE_BOUNDS));
 
+const isOnHost = ({ media }: Services, path: string) =>
+  media.head(path).then(
+    () => true,
+    () => false
+  );
+
 /**
  * Loads an item's sound and pictures into memory, so that it shows whole and at once.
  * Rejects with `MissingMediaError` if the host says that one of them does not exist.
  */
 export const loadItemMedia = async (
   services: Services,
+  { id: lessonId, videoPath }: Lesson,
   game: Game,
   item: GameItem
 ): Promise<ItemMedia> => {
-  const download = findDownload({ kind: 'lesson', id: game.lessonId });
+  const download = findDownload({ kind: 'lesson', id: lessonId });
 
   const loadFile = async <Media>(path: string | null, load: (uri: string) => Promise<Media>) => {
     if (path === null) return null;
@@ -44,7 +51,8 @@ export const loadItemMedia = async (
       const media = await load(uri).catch(() => null);
       if (media) return media;
     }
-    await services.media.head(path);
+    // A host that has lost the lesson's video too is broken, and its 404s prove nothing.
+    if (await isOnHost(services, videoPath)) await services.media.head(path);
     throw new Error(`${path} did not load`);
   };
 

@@ -10,7 +10,7 @@ const pass = seconds => jest.advanceTimersByTime(seconds * 1000);
 const sitDown = (positionSec = 0) => {
   const onSave = jest.fn();
   const source = { onStallChange: jest.fn(), onFailure: jest.fn() };
-  const playback = createPlayback({ positionSec, watchedSec: positionSec, isGated: true, onSave });
+  const playback = createPlayback({ positionSec, watchedSec: positionSec, isGated: true }, onSave);
   const attachPlayer = () => {
     const player = new FakePlayer();
     return {
@@ -122,6 +122,19 @@ test('a slow stream keeps its player and recovers, and only a dead one is given 
   player.runDry();
   pass(60);
   expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test('progress that sync brings moves a video that has not begun, but not one that has', () => {
+  const { playback, player, state, saves } = sitDown(10);
+  player.load(180);
+  playback.adopt({ positionSec: 50, watchedSec: 60, isGated: true });
+  pass(1);
+  expect([player.currentTime, saves()]).toEqual([50, []]);
+
+  playback.play();
+  playback.adopt({ positionSec: 100, watchedSec: 170, isGated: false });
+  pass(1);
+  expect(state()).toMatchObject({ head: { positionSec: 51, watchedSec: 170 }, isGated: false });
 });
 
 test('a second source plays on from the same second, even near the end', () => {

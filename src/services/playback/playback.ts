@@ -21,11 +21,11 @@ export interface PlaybackState {
   isWaiting: boolean;
 }
 
-export interface PlaybackOptions {
+/** Where a learner's record says they are. */
+export interface Bookmark {
   positionSec: number;
   watchedSec: number;
   isGated: boolean;
-  onSave(viewing: Viewing): void;
 }
 
 /** One sitting with a video or a recording. It outlives its players, each of which has one source. */
@@ -33,18 +33,18 @@ export interface Playback {
   state: StoreApi<PlaybackState>;
   /** Takes over a player until the returned function is called. */
   attach(drive: (listener: PlayerListener) => PlayerDriver): () => void;
+  /** Takes in what sync has brought. The position moves only if play has not begun. */
+  adopt(bookmark: Bookmark): void;
   play(): void;
   pause(): void;
   seekTo(seconds: number): void;
   seekBy(seconds: number): void;
 }
 
-export const createPlayback = ({
-  positionSec,
-  watchedSec,
-  isGated,
-  onSave,
-}: PlaybackOptions): Playback => {
+export const createPlayback = (
+  { positionSec, watchedSec, isGated }: Bookmark,
+  onSave: (viewing: Viewing) => void
+): Playback => {
   const state = createStore<PlaybackState>(() => ({
     head: startPlayhead(positionSec, watchedSec),
     durationSec: 0,
@@ -90,7 +90,7 @@ export const createPlayback = ({
 
   const notePlaying = (wantsToPlay: boolean) => {
     setState(({ hasPlayed }) => ({ wantsToPlay, hasPlayed: hasPlayed || wantsToPlay }));
-    if (wantsToPlay) return takeFloor(pause);
+    if (getState().wantsToPlay) return takeFloor(pause);
     leaveFloor(pause);
     saveIfMovedBy(1);
   };
@@ -105,6 +105,24 @@ export const createPlayback = ({
     if (Math.ceil(head.positionSec) >= durationSec) seekTo(0);
     notePlaying(true);
     driver?.play();
+  };
+
+  const adopt = (bookmark: Bookmark) => {
+    const { head, durationSec, hasPlayed, isGated: wasGated } = getState();
+    const moves = !hasPlayed && bookmark.positionSec !== savedSec;
+    const startSec =
+      durationSec > 0 ? resumePosition(bookmark.positionSec, durationSec) : bookmark.positionSec;
+    setState({
+      head: {
+        ...head,
+        positionSec: moves ? startSec : head.positionSec,
+        watchedSec: Math.max(head.watchedSec, bookmark.watchedSec),
+      },
+      isGated: wasGated && bookmark.isGated,
+    });
+    if (!moves) return;
+    savedSec = startSec;
+    driver?.seekTo(startSec);
   };
 
   const attach: Playback['attach'] = drive => {
@@ -143,6 +161,7 @@ export const createPlayback = ({
   return {
     state,
     attach,
+    adopt,
     play,
     pause,
     seekTo,

@@ -35,13 +35,13 @@ export const onServer = async number => {
   };
 };
 
-/** The server does the call's work, but its first reply never arrives. */
-export const loseOneReply = (page, callable) =>
+/** The server does the call's work, but the reply never arrives. */
+export const loseReplies = (page, callable, times = 1) =>
   page.route(
     `**/${callable}`,
     async route => {
       await route.fetch();
       await route.abort();
     },
-    { times: 1 }
+    { times }
   );

@@ -117,8 +117,9 @@ export class Phone {
 
   /** Drags the seek handle between two shares of the bar's width. */
   async dragSeekBar(from, to) {
-    const { x, y, width, height } = await this.see('seek-bar').last().boundingBox();
-    await this.page.mouse.move(x + from * width, y + height / 2);
+    const bar = this.see('seek-bar').last();
+    const { x, y, width, height } = await bar.boundingBox();
+    await bar.hover({ position: { x: from * width, y: height / 2 } });
     await this.page.mouse.down();
     await this.page.mouse.move(x + to * width, y + height / 2, { steps: 8 });
     await this.page.mouse.up();

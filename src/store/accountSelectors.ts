@@ -1,0 +1,10 @@
+import type { LearnerState } from './learnerStore';
+
+/** The account that the learner is signed in to, or is being moved into. */
+export const selectAccountId = ({ learner }: LearnerState): string | undefined =>
+  learner?.profile.authSubject ?? learner?.upgradingTo ?? undefined;
+
+export const selectIsAllSent = ({ learner, records }: LearnerState): boolean =>
+  learner?.upgradingTo === null &&
+  Object.keys(learner.unsentEdits).length === 0 &&
+  ![...records.values()].some(record => record.dirty);
