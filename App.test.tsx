@@ -27,10 +27,11 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 jest.mock('expo-video', () => ({ useVideoPlayer: () => mockPlayer, VideoView: () => null }));
-jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
-jest.mock('@/services/audio/clip', () => ({
-  openClip: () => ({ isPlayable: true, play: async () => {}, stop() {}, release() {} }),
-}));
+jest.mock('expo-audio', () => {
+  const methods = ['play', 'pause', 'remove', 'release', 'addListener', 'removeAllListeners'];
+  const player = { isLoaded: true, ...Object.fromEntries(methods.map(name => [name, () => {}])) };
+  return { setAudioModeAsync: async () => {}, createAudioPlayer: () => player };
+});
 // These two use the bundler's `require.context` and `import()`, which Jest lacks.
 jest.mock('@/services/audio/guideVoices', () => ({ guideVoice: () => 0 }));
 jest.mock('@/navigation/loadLater', () => ({

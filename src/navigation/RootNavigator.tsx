@@ -12,7 +12,7 @@ import { useLearnerStore } from '@/store/learnerStore';
 import { useSessionStore } from '@/store/sessionStore';
 
 import { loadLater, useLaterScreens } from './loadLater';
-import { TapShield } from './TapShield';
+import { ShieldedStack } from './ShieldedStack';
 
 import type { Routes } from './types';
 import type { ComponentProps } from 'react';
@@ -44,10 +44,9 @@ const ONE_ADDRESS: LinkingOptions<Routes> = {
 /** Otherwise iOS takes a drag along the seek bar for a swipe back. */
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
-const shieldNewScreens: ComponentProps<typeof Stack.Navigator>['layout'] = ({
-  state,
-  children,
-}) => <TapShield screenKey={state.routes[state.index]?.key}>{children}</TapShield>;
+const shieldNewScreens = (props: ComponentProps<typeof ShieldedStack>) => (
+  <ShieldedStack {...props} />
+);
 
 const useStage = () => {
   const hasLearner = useLearnerStore(state => state.learner !== null);

@@ -5,6 +5,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { AppText } from './AppText';
 import { Directional } from './Directional';
 import { IconButton } from './IconButton';
+import { TapShield } from './TapShield';
 
 import type { PropsWithChildren } from 'react';
 
@@ -33,6 +34,7 @@ export const Dialog = ({ title, onClose, children }: DialogProps) => {
             {children}
           </View>
         </ScrollView>
+        <TapShield />
       </Directional>
     </Modal>
   );
