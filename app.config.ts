@@ -17,6 +17,7 @@ export const describeApp = (root: string): ExpoConfig => {
     slug: 'sabaqabad',
     version: '1.0.0',
     orientation: 'portrait',
+    userInterfaceStyle: 'light',
     icon: image('icon'),
     locales: { en: nativeName(en), fa: nativeName(fa), ps: nativeName(ps) },
     ios: {

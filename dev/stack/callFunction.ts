@@ -3,7 +3,7 @@ import { FUNCTIONS_REGION, type CallName, type CallReply, type Refusal } from '@
 import { originOf, PROJECT_ID } from './addresses';
 import { jsonPost } from './request';
 
-export class CallError extends Error {
+class CallError extends Error {
   /** The callable protocol's name for the failure, such as `INVALID_ARGUMENT`. */
   readonly status: string;
   readonly details?: Refusal;

@@ -7,6 +7,12 @@ export const OFFLINE_EXPO_ENV = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+// Drops the exports that nothing imports. Only for the web, where the tests run the result.
+const TREE_SHAKING_ENV = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
 // Hermes ships its Linux compiler for x64 alone.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
@@ -26,6 +32,7 @@ export const expoExport = async ({
   outputFolder,
   env,
 }: ExportOptions) => {
+  const isWeb = platforms.includes('web');
   await execa(
     'expo',
     [
@@ -34,11 +41,13 @@ export const expoExport = async ({
       ...platforms.flatMap(platform => ['--platform', platform]),
       // Metro's cache holds the settings of earlier builds, and does not notice new ones.
       ...(env ? ['--clear'] : []),
+      // As in a store build, Hermes then puts its debug tables in the map and not in the bytecode.
+      ...(isWeb ? [] : ['--source-maps']),
       ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     ],
     {
       cwd: projectFolder,
-      env: { ...env, ...OFFLINE_EXPO_ENV },
+      env: { ...env, ...OFFLINE_EXPO_ENV, ...(isWeb ? TREE_SHAKING_ENV : {}) },
       preferLocal: true,
       stdio: ['ignore', 'inherit', 'inherit'],
     }

@@ -24,7 +24,7 @@ export const lessonContentSchema = z.object({
 export type PlayableGame = z.infer<typeof playableGameSchema>;
 export type LessonContent = z.infer<typeof lessonContentSchema>;
 
-export interface ItemFault {
+interface ItemFault {
   field: keyof GameItem;
   problem: string;
 }

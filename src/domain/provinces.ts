@@ -1,6 +1,6 @@
 import type { Localized } from './language';
 
-export interface Province {
+interface Province {
   code: string;
   names: Localized;
 }

@@ -1,6 +1,6 @@
 import type { GameItem, GameOption } from './catalog';
 
-export type Shuffle = (options: readonly GameOption[]) => GameOption[];
+type Shuffle = (options: readonly GameOption[]) => GameOption[];
 
 /** One showing of an item. In practice an item may have several. */
 export interface Turn {

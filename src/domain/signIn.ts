@@ -9,7 +9,7 @@ const MAX_TYPED_LENGTH = 64;
 
 /** The messages of `phoneSchema`. */
 export const PHONE_FAULTS = ['notDigits', 'notAfghan', 'tooShort', 'tooLong'] as const;
-export type PhoneFault = (typeof PHONE_FAULTS)[number];
+type PhoneFault = (typeof PHONE_FAULTS)[number];
 
 const withoutSeparators = (typed: string) =>
   tidyDigits(typed).replace(/[\s().\u200c\u2010-\u2015\u2212-]/g, '');

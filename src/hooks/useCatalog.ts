@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { refreshCatalog } from '@/services/catalog';
 import { useCatalogStore } from '@/store/catalogStore';
+import { whenIdle } from '@/utils/whenIdle';
 
 import { LESSON_CONTENT_KEY } from './useLessonContent';
 import { useServices } from './useServices';
@@ -16,6 +17,7 @@ export const useCatalog = () => {
     queryKey: ['catalog'],
     enabled: useIsFocused(),
     queryFn: async ({ client }) => {
+      await whenIdle();
       const hasChanged = await refreshCatalog(await connect());
       if (hasChanged) void client.invalidateQueries({ queryKey: [LESSON_CONTENT_KEY] });
       return hasChanged;

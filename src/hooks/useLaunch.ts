@@ -19,7 +19,7 @@ export const useLaunch = (services: Services): boolean => {
     // Without a font the system's is used, which is better than no app.
     void Promise.allSettled([
       loadAsync(FONTS),
-      restoreSession(deviceLanguage()),
+      restoreSession(deviceLanguage),
       restoreCatalog(),
       restoreDownloads(),
     ]).then(() => {

@@ -9,19 +9,17 @@ const currentRecords = (): ProgressRecords => useLearnerStore.getState().records
 
 /**
  * The learner's records, followed only while the screen is in view, so that a playing video does
- * not redraw the screens beneath it. `visit` counts the times that it has come into view.
+ * not redraw the screens beneath it.
  */
-export const useRecordsInView = () => {
+export const useRecordsInView = (): ProgressRecords => {
   const [records, setRecords] = useState(currentRecords);
-  const [visit, setVisit] = useState(0);
 
   useFocusEffect(
     useCallback(() => {
-      setVisit(count => count + 1);
       setRecords(currentRecords());
       return useLearnerStore.subscribe(state => setRecords(state.records));
     }, [])
   );
 
-  return { records, visit };
+  return records;
 };

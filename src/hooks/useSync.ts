@@ -5,6 +5,7 @@ import { sync } from '@/services/account/sync';
 import { refusalOf } from '@/services/backend';
 import { selectAccountId, selectIsAllSent } from '@/store/accountSelectors';
 import { useLearnerStore } from '@/store/learnerStore';
+import { whenIdle } from '@/utils/whenIdle';
 
 import { useServices } from './useServices';
 
@@ -18,7 +19,7 @@ const useSyncOptions = () => {
   const accountId = useLearnerStore(selectAccountId);
   return queryOptions({
     queryKey: [SYNC_KEY, profileId, accountId],
-    queryFn: () => sync(services),
+    queryFn: () => whenIdle().then(() => sync(services)),
     enabled: Boolean(accountId),
     // With data in hand, a request made during a run starts another instead of joining it.
     initialData: null,

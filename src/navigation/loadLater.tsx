@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { createElement, type ComponentType } from 'react';
 
-import { SplashScreen } from '@/screens/SplashScreen';
+import { Waiting } from '@/components/common/Spinner';
 import { UnreachableScreen } from '@/screens/UnreachableScreen';
 import { PATIENCE_MS, withDeadline } from '@/utils/deadline';
+import { whenIdle } from '@/utils/whenIdle';
 
 /** The script is large for a slow line. Its download goes on past the deadline, for Retry to pick up. */
 const importLaterScreens = () => withDeadline(import('./laterScreens'), 3 * PATIENCE_MS);
@@ -13,7 +14,7 @@ type LaterScreens = Awaited<ReturnType<typeof importLaterScreens>>;
 export const useLaterScreens = () =>
   useQuery({
     queryKey: ['laterScreens'],
-    queryFn: importLaterScreens,
+    queryFn: () => whenIdle().then(importLaterScreens),
     networkMode: 'always',
     refetchOnReconnect: true,
     staleTime: Infinity,
@@ -28,7 +29,7 @@ export const loadLater = <Props extends object>(
   const LaterScreen = (props: Props) => {
     const { data, isError, refetch } = useLaterScreens();
     if (data) return createElement(pick(data), props);
-    return isError ? <UnreachableScreen onRetry={() => void refetch()} /> : <SplashScreen />;
+    return isError ? <UnreachableScreen onRetry={() => void refetch()} /> : <Waiting />;
   };
   return LaterScreen;
 };

@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { Screen } from '@/components/common/Screen';
+import { ChoiceContext } from '@/components/game/ChoiceContext';
 import { GameHeader } from '@/components/game/GameHeader';
 import { Question } from '@/components/game/Question';
 import { Reaction } from '@/components/game/Reaction';
@@ -31,19 +32,20 @@ const OpenGame = ({ step, params }: { step: Step; params: Routes['Game'] }) => {
 
   return (
     <Screen>
-      <GameHeader kind={game.kind} round={round} />
-      {round.turns.slice(0, 2).map(({ key, item }, index) => (
-        <Question
-          key={key}
-          lesson={step.lesson}
-          game={game}
-          item={item}
-          isShown={index === 0}
-          chosenOptionId={index === 0 ? round.chosenOptionId : null}
-          onChoose={choose}
-          onMissing={skip}
-        />
-      ))}
+      <GameHeader kind={game.kind} answered={answeredCount(round)} left={round.turns.length} />
+      <ChoiceContext value={round.chosenOptionId}>
+        {round.turns.slice(0, 2).map(({ key, item }, index) => (
+          <Question
+            key={key}
+            lesson={step.lesson}
+            game={game}
+            item={item}
+            isShown={index === 0}
+            onChoose={choose}
+            onMissing={skip}
+          />
+        ))}
+      </ChoiceContext>
       {!isOver && <Reaction kind={game.kind} verdict={verdictOf(round)} onNext={next} />}
       {isOver && !wasPlayed && (
         <EmptyState title={t('game.notReady')}>

@@ -9,6 +9,7 @@ import { TRAIL_COLORS } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useRecordsInView } from '@/hooks/useRecordsInView';
 import { useTranslator } from '@/hooks/useTranslator';
+import { useVisit } from '@/hooks/useVisit';
 
 import type { Step } from '@/domain/curriculum';
 import type { ScreenProps } from '@/navigation/types';
@@ -17,7 +18,8 @@ export const PathScreen = ({ navigation, route }: ScreenProps<'Path'>) => {
   const { titleOf } = useTranslator();
   const catalog = useCatalog();
   const path = catalog.curriculum.courses[route.params.courseSlug];
-  const { visit, records } = useRecordsInView();
+  const records = useRecordsInView();
+  const visit = useVisit();
   const open = useCallback(
     (step: Step) => navigation.navigate('Lesson', { lessonId: step.lesson.id }),
     [navigation]
@@ -38,7 +40,7 @@ export const PathScreen = ({ navigation, route }: ScreenProps<'Path'>) => {
       <Header title={titleOf(path.titles)} guidance="path" />
       {path.steps.length === 0 && <NoLessons catalog={catalog} />}
       {/* Each visit gets a new trail, which opens at the lesson that is current by then. */}
-      {path.steps.length > 0 && visit > 0 && (
+      {path.steps.length > 0 && visit !== null && (
         <Trail key={visit} path={path} records={records} onOpen={open} />
       )}
     </Screen>

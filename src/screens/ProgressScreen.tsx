@@ -48,7 +48,7 @@ const CourseCard = ({ course, records }: { course: CoursePath; records: Progress
 
 export const ProgressScreen = ({ navigation }: ScreenProps<'Progress'>) => {
   const { t, language, formatNumber } = useTranslator();
-  const { records } = useRecordsInView();
+  const records = useRecordsInView();
   const courses = useCatalogStore(state => state.curriculum.courses);
   const activeAt = lastActiveAt(records);
 

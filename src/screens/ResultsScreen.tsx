@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/types';
 export const ResultsScreen = ({ navigation, route }: ScreenProps<'Results'>) => {
   const { lessonId, courseSlug, games, attempt } = route.params;
   const { t } = useTranslator();
-  const { records } = useRecordsInView();
+  const records = useRecordsInView();
   const course = useCatalog().curriculum.courses[courseSlug];
 
   const failedGame = attempt && !passes(attempt.score, attempt.game) ? attempt.game : undefined;

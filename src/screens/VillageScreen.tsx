@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { VillageScene } from '@/components/art/VillageScene';
@@ -18,9 +19,12 @@ import type { ScreenProps } from '@/navigation/types';
 export const VillageScreen = ({ navigation }: ScreenProps<'Village'>) => {
   const catalog = useCatalog();
   const { courses } = catalog.curriculum;
-  const { records } = useRecordsInView();
+  const records = useRecordsInView();
   const step = stepToContinue(catalog.curriculum, records);
-  const enter = (courseSlug: CourseSlug) => navigation.navigate('Path', { courseSlug });
+  const enter = useCallback(
+    (courseSlug: CourseSlug) => navigation.navigate('Path', { courseSlug }),
+    [navigation]
+  );
 
   return (
     <Screen backdrop={<VillageScene />}>

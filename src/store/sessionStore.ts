@@ -50,10 +50,10 @@ const saveSession = () => {
   } satisfies z.infer<typeof storedSessionSchema>);
 };
 
-export const restoreSession = async (deviceLanguage: UiLanguage): Promise<void> => {
+export const restoreSession = async (deviceLanguage: () => UiLanguage): Promise<void> => {
   const stored = await readValue(KEY, storedSessionSchema);
   useSessionStore.setState({
-    devicePreferences: stored?.preferences ?? { uiLanguage: deviceLanguage, audioMuted: false },
+    devicePreferences: stored?.preferences ?? { uiLanguage: deviceLanguage(), audioMuted: false },
   });
   const state = stored?.owner ? await readLearner(stored.owner) : NOBODY;
   useLearnerStore.setState(state.learner ? state : NOBODY);

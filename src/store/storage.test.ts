@@ -15,7 +15,7 @@ const launch = async (stored = {}) => {
     'listeningPositions',
   ];
   const app = Object.assign({}, ...modules.map(name => jest.requireActual(`./${name}`)));
-  await Promise.all([app.restoreSession('ps'), app.restoreCatalog(), app.restoreDownloads()]);
+  await Promise.all([app.restoreSession(() => 'ps'), app.restoreCatalog(), app.restoreDownloads()]);
   return {
     ...app,
     disk,

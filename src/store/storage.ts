@@ -7,7 +7,7 @@ const FORMAT_VERSION = 1;
 const DAMAGED_SUFFIX = /#damaged-\d+$/;
 
 type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
-export type StorageProblem = 'damaged' | 'full' | 'unavailable';
+type StorageProblem = 'damaged' | 'full' | 'unavailable';
 
 export const useStorageStore = create<{ problem: StorageProblem | null }>(() => ({
   problem: null,

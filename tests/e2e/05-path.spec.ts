@@ -101,6 +101,10 @@ test('a path of 1,000 lessons mounts only the nodes near the screen', async ({
   await phone.tap('house-dari');
   await expect(phone.see('lesson-dari-701')).toBeInViewport({ ratio: 1 });
   expect(await phone.page.getByTestId(/^lesson-/).count()).toBeLessThan(25);
+
+  await phone.tap('lesson-dari-701');
+  await phone.expectLoaded();
+  expect(await phone.page.getByTestId(/^lesson-/).count()).toBeLessThan(25);
 });
 
 test("after Continue and a finished lesson, the browser's Back button goes one screen at a time", async ({

@@ -1,4 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
+import { memo } from 'react';
 
 import { FONTS, type FontFamily } from '@/constants/fonts';
 import { COLORS } from '@/constants/theme';
@@ -20,7 +21,8 @@ interface IconProps {
   color?: string;
 }
 
-export const Icon = ({ name, size = 24, color = COLORS.ink }: IconProps) => {
+export const Icon = memo(({ name, size = 24, color = COLORS.ink }: IconProps) => {
   const isMirrored = useTranslator().direction === 'rtl' && POINTING.includes(name);
   return <Glyph aria-hidden name={name} size={size} color={color} style={isMirrored && MIRRORED} />;
-};
+});
+Icon.displayName = 'Icon';

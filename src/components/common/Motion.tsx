@@ -43,7 +43,7 @@ const MOVES = {
   fall: move(1600, { 0: tumble(-260, '0deg', 0), 1: tumble(0, '720deg', 1) }),
 };
 
-export type Move = keyof typeof MOVES;
+type Move = keyof typeof MOVES;
 
 interface MotionProps extends PropsWithChildren {
   /** Plays when it is set, and again under a new `key`. */

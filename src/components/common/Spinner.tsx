@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -12,3 +12,10 @@ export const Spinner = ({ color = COLORS.brand, size = 'large' }: SpinnerProps) 
   const { t } = useTranslator();
   return <ActivityIndicator aria-label={t('common.loading')} color={color} size={size} />;
 };
+
+/** A spinner in the middle of all the room there is. */
+export const Waiting = () => (
+  <View className="grow justify-center">
+    <Spinner />
+  </View>
+);

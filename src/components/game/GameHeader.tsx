@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
-import { answeredCount, type Round } from '@/domain/round';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { AppText } from '../common/AppText';
@@ -14,11 +14,17 @@ import type { Game } from '@/domain/catalog';
 
 const GUIDANCE = { match_image: 'matchImage', listen_choose: 'listenChoose' } as const;
 
-export const GameHeader = ({ kind, round }: { kind: Game['kind']; round: Round }) => {
+interface GameHeaderProps {
+  kind: Game['kind'];
+  answered: number;
+  left: number;
+}
+
+export const GameHeader = memo(({ kind, answered, left }: GameHeaderProps) => {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  const total = answeredCount(round) + round.turns.length;
-  const done = Math.min(answeredCount(round) + 1, total);
+  const total = answered + left;
+  const done = Math.min(answered + 1, total);
 
   return (
     <View className="flex-row items-center gap-2 px-4 py-3">
@@ -35,4 +41,5 @@ export const GameHeader = ({ kind, round }: { kind: Game['kind']; round: Round }
       <GuideButton guidance={GUIDANCE[kind]} />
     </View>
   );
-};
+});
+GameHeader.displayName = 'GameHeader';

@@ -1,17 +1,17 @@
 import { clsx } from 'clsx';
 import { Image, type ImageRef } from 'expo-image';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
 
+import { ChoiceContext } from './ChoiceContext';
 import { TaughtText } from './TaughtText';
 import { Icon } from '../common/Icon';
 import { Motion } from '../common/Motion';
 
 import type { GameOption } from '@/domain/catalog';
-import type { Verdict } from '@/domain/round';
 
 const MARKS = {
   right: {
@@ -41,30 +41,27 @@ interface OptionTileProps {
   /** From 1. It names a picture that has no text. */
   place: number;
   picture: ImageRef | null | undefined;
-  isAnswered: boolean;
-  verdict: Verdict | null;
+  isRight: boolean;
   onChoose(optionId: string): void;
 }
 
-export const OptionTile = ({
-  option,
-  place,
-  picture,
-  isAnswered,
-  verdict,
-  onChoose,
-}: OptionTileProps) => {
+export const OptionTile = ({ option, place, picture, isRight, onChoose }: OptionTileProps) => {
   const { t, formatList } = useTranslator();
-  const mark = verdict ? MARKS[verdict] : undefined;
+  const chosenId = useContext(ChoiceContext);
+  const isAnswered = chosenId !== null;
+  const isChosen = chosenId === option.id;
+  const verdict = isRight ? 'right' : 'wrong';
+  const mark = isChosen || (isAnswered && isRight) ? MARKS[verdict] : undefined;
   const name = option.text ?? t('game.picture', { number: place });
 
   return (
     <Motion move={mark?.move} style={GROW}>
       <Pressable
         role="button"
-        aria-label={formatList(name, verdict !== null && t(`game.${verdict}Answer`))}
+        aria-label={formatList(name, mark && t(`game.${verdict}Answer`))}
         testID={`option-${option.id}`}
-        disabled={isAnswered}
+        // Disabling the tapped tile would throw a keyboard's or screen reader's focus off it.
+        disabled={isAnswered && !isChosen}
         onPress={() => onChoose(option.id)}
         className={clsx(
           'min-h-24 grow items-center justify-center rounded-card border-[3px] active:opacity-70',

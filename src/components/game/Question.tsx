@@ -6,12 +6,12 @@ import { useItemMedia } from '@/hooks/useItemMedia';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { OptionTile } from './OptionTile';
-import { PromptCard } from './PromptCard';
+import { Prompt } from './Prompt';
 import { EmptyState } from '../common/EmptyState';
 import { RetryButton } from '../common/RetryButton';
-import { Spinner } from '../common/Spinner';
+import { Waiting } from '../common/Spinner';
 
-import type { Game, GameItem, GameOption, Lesson } from '@/domain/catalog';
+import type { Game, GameItem, Lesson } from '@/domain/catalog';
 
 interface QuestionProps {
   lesson: Lesson;
@@ -19,13 +19,12 @@ interface QuestionProps {
   item: GameItem;
   /** The next question is mounted unseen, so that its files are ready when its turn comes. */
   isShown: boolean;
-  chosenOptionId: string | null;
   onChoose(optionId: string): void;
   onMissing(itemId: string): void;
 }
 
 export const Question = memo(
-  ({ lesson, game, item, isShown, chosenOptionId, onChoose, onMissing }: QuestionProps) => {
+  ({ lesson, game, item, isShown, onChoose, onMissing }: QuestionProps) => {
     const { t } = useTranslator();
     const { media, hasFailed, retry } = useItemMedia(lesson, game, item, onMissing);
 
@@ -37,28 +36,11 @@ export const Question = memo(
         </EmptyState>
       );
     }
-    if (!media) {
-      return (
-        <View className="grow justify-center">
-          <Spinner />
-        </View>
-      );
-    }
-
-    const isAnswered = chosenOptionId !== null;
-    const isForListening = game.kind === 'listen_choose' && media.prompt !== null;
-    const verdictOn = ({ id }: GameOption) => {
-      if (isAnswered && id === item.correctOptionId) return 'right';
-      return id === chosenOptionId ? 'wrong' : null;
-    };
+    if (!media) return <Waiting />;
 
     return (
       <ScrollView testID={`item-${item.id}`} contentContainerClassName="grow gap-3 px-4 pb-3 pt-1">
-        <PromptCard
-          text={isForListening ? null : item.promptText}
-          sound={media.prompt}
-          wasMissed={isAnswered && chosenOptionId !== item.correctOptionId}
-        />
+        <Prompt kind={game.kind} item={item} sound={media.prompt} />
         {chunk(item.options, 2).map((pair, row) => (
           <View key={row} className="-mx-1.5 grow-[5] flex-row justify-center">
             {pair.map(option => (
@@ -67,8 +49,7 @@ export const Question = memo(
                   option={option}
                   place={item.options.indexOf(option) + 1}
                   picture={media.picturesByOptionId.get(option.id)}
-                  isAnswered={isAnswered}
-                  verdict={verdictOn(option)}
+                  isRight={option.id === item.correctOptionId}
                   onChoose={onChoose}
                 />
               </View>

@@ -21,6 +21,7 @@ const LOOKS = {
   wrong: { ground: 'bg-cream', color: COLORS.caution, mood: 'think', move: 'pop' },
 } as const;
 
+const MASCOT = { width: 96, height: 96 };
 const HAPTICS = { right: NotificationFeedbackType.Success, wrong: NotificationFeedbackType.Error };
 
 interface ReactionProps {
@@ -44,8 +45,13 @@ export const Reaction = ({ kind, verdict, onNext }: ReactionProps) => {
     <View
       className={clsx('min-h-32 flex-row items-center gap-3 rounded-t-sheet px-4 py-3', ground)}
     >
-      <Motion move={move}>
-        <Hudhud mood={mood} size={96} />
+      <Motion move={move} style={MASCOT}>
+        {/* All three are drawn ahead, since drawing one would be the slowest part of an answer. */}
+        {Object.values(LOOKS).map(look => (
+          <View key={look.mood} className={clsx('absolute', look.mood !== mood && 'opacity-0')}>
+            <Hudhud mood={look.mood} size={MASCOT.width} />
+          </View>
+        ))}
       </Motion>
       <View className="flex-1 gap-1.5">
         <View aria-live="polite">

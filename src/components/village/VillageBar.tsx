@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
@@ -15,7 +15,7 @@ import { LanguageChoice } from '../common/LanguageChoice';
 
 import type { Navigation } from '@/navigation/types';
 
-export const VillageBar = ({ totalScore }: { totalScore: number }) => {
+export const VillageBar = memo(({ totalScore }: { totalScore: number }) => {
   const navigation = useNavigation<Navigation>();
   const { t, formatList, formatNumber } = useTranslator();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
@@ -68,4 +68,5 @@ export const VillageBar = ({ totalScore }: { totalScore: number }) => {
       )}
     </View>
   );
-};
+});
+VillageBar.displayName = 'VillageBar';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { completionOf } from '@/domain/totals';
@@ -21,7 +22,7 @@ interface VillageMapProps {
 }
 
 /** Two columns, not fixed places, so that large text pushes houses apart and never over each other. */
-export const VillageMap = ({ courses, records, onEnter }: VillageMapProps) => {
+export const VillageMap = memo(({ courses, records, onEnter }: VillageMapProps) => {
   const { direction } = useTranslator();
   const width = useColumnWidth() * HOUSE_SHARE_OF_WIDTH;
 
@@ -56,4 +57,5 @@ export const VillageMap = ({ courses, records, onEnter }: VillageMapProps) => {
       </View>
     </Directional>
   );
-};
+});
+VillageMap.displayName = 'VillageMap';

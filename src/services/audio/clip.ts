@@ -1,6 +1,6 @@
-import { createAudioPlayer, type AudioSource } from 'expo-audio';
-
 import { withDeadline } from '@/utils/deadline';
+
+import type { AudioPlayer, AudioSource } from 'expo-audio';
 
 /** A short sound, loaded once and played from its start any number of times. */
 export interface Clip {
@@ -12,10 +12,7 @@ export interface Clip {
 }
 
 export const openClip = (source: AudioSource, { loop = false } = {}): Clip => {
-  // iOS would otherwise end the audio session with the clip, and cut off a video that has begun.
-  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
-  player.loop = loop;
-
+  let player: AudioPlayer | undefined;
   let endPlay: (() => void) | undefined;
   let isReleased = false;
 
@@ -23,22 +20,31 @@ export const openClip = (source: AudioSource, { loop = false } = {}): Clip => {
     if (!endPlay) return;
     endPlay();
     endPlay = undefined;
-    player.pause();
+    player?.pause();
   };
 
-  const loading = new Promise<boolean>(resolve => {
-    player.addListener('playbackStatusUpdate', ({ error, isLoaded, didJustFinish, playing }) => {
-      // Android resumes a clip that the background cut off, even one that has since been stopped.
-      if (playing && !endPlay) player.pause();
-      if (error || isLoaded) resolve(!error);
-      if (error || (didJustFinish && !loop)) stop();
+  const load = async () => {
+    // The Village is silent, so the library stays out of the first script.
+    const { createAudioPlayer } = await import('expo-audio');
+    if (isReleased) return false;
+    // iOS would otherwise end the audio session with the clip, and cut off a video that has begun.
+    const created = createAudioPlayer(source, { keepAudioSessionActive: true });
+    created.loop = loop;
+    player = created;
+    return new Promise<boolean>(resolve => {
+      created.addListener('playbackStatusUpdate', ({ error, isLoaded, didJustFinish, playing }) => {
+        // Android resumes a clip that the background cut off, even one that has since been stopped.
+        if (playing && !endPlay) created.pause();
+        if (error || isLoaded) resolve(!error);
+        if (error || (didJustFinish && !loop)) stop();
+      });
+      if (created.isLoaded) resolve(true);
     });
-    if (player.isLoaded) resolve(true);
-  });
-  const isPlayable = withDeadline(loading).catch(() => false);
+  };
+  const isPlayable = withDeadline(load()).catch(() => false);
 
   const start = async (thisPlay: () => void) => {
-    if (!(await isPlayable)) return stop();
+    if (!(await isPlayable) || !player) return stop();
     if (endPlay === thisPlay && player.currentTime > 0) await player.seekTo(0);
     if (endPlay === thisPlay) player.play();
   };
@@ -56,9 +62,9 @@ export const openClip = (source: AudioSource, { loop = false } = {}): Clip => {
     release() {
       stop();
       isReleased = true;
-      player.removeAllListeners('playbackStatusUpdate');
-      player.remove();
-      player.release();
+      player?.removeAllListeners('playbackStatusUpdate');
+      player?.remove();
+      player?.release();
     },
   };
 };

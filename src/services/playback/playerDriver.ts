@@ -17,7 +17,7 @@ export interface PlayerListener {
   onWaitingChange(isWaiting: boolean): void;
 }
 
-export interface SourceListener {
+interface SourceListener {
   /** The player is still trying, and may yet recover. */
   onStallChange(isStalled: boolean): void;
   onFailure(): void;
