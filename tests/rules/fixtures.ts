@@ -114,7 +114,6 @@ setLogLevel('silent');
 
 /** Each test gets a project of its own that holds `DOCUMENTS` under firestore.rules. */
 export const test = base.extend<{ project: Awaited<ReturnType<typeof openProject>> }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   project: async ({}, provide) => {
     const project = await openProject();
     await provide(project);

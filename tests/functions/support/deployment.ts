@@ -70,7 +70,6 @@ type Deployment = ReturnType<typeof startDeployment>;
  * settings, a movable clock and a relay that can fail, on an empty project of the emulators.
  */
 export const test = base.extend<{ relay: Relay; deploy: (settings?: Settings) => Deployment }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   relay: async ({}, provide) => {
     const relay = await startRelay();
     await provide(relay);
