@@ -35,7 +35,7 @@ export const GameHeader = memo(({ kind, answered, left }: GameHeaderProps) => {
         onPress={navigation.goBack}
       />
       <Meter share={done / Math.max(total, 1)} color={COLORS.success} className="grow" />
-      <AppText testID="turn-count" variant="label" centered className="shrink">
+      <AppText testID="turn-count" variant="label" confined>
         {t('common.outOf', { done, total })}
       </AppText>
       <GuideButton guidance={GUIDANCE[kind]} />

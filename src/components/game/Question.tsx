@@ -42,7 +42,7 @@ export const Question = memo(
       <ScrollView testID={`item-${item.id}`} contentContainerClassName="grow gap-3 px-4 pb-3 pt-1">
         <Prompt kind={game.kind} item={item} sound={media.prompt} />
         {chunk(item.options, 2).map((pair, row) => (
-          <View key={row} className="-mx-1.5 grow-[5] flex-row justify-center">
+          <View key={row} className="-mx-1.5 max-h-[300px] grow-[5] flex-row justify-center">
             {pair.map(option => (
               <View key={option.id} className="w-1/2 px-1.5">
                 <OptionTile

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useIsInForeground } from '@/hooks/useDeviceState';
 import { useMediaSource } from '@/hooks/useMediaSource';
@@ -37,13 +38,12 @@ export const MediaPlayer = ({
   const { uri, attempt, isOutOfReach, retry } = source;
   const isFocused = useIsFocused();
   const isInView = useIsInForeground() && isFocused;
+  // Also true when a headset's button starts it while the screen is covered.
+  const playsUnseen = useStore(playback.state, state => state.wantsToPlay && !isInView);
 
   useEffect(() => {
-    if (isInView) return undefined;
-    playback.pause();
-    // A headset's button must not start it where nobody is watching.
-    return playback.state.subscribe(state => state.wantsToPlay && playback.pause());
-  }, [isInView, playback]);
+    if (playsUnseen) playback.pause();
+  }, [playback, playsUnseen]);
 
   return (
     <View className="grow">

@@ -90,7 +90,7 @@ export const createPlayback = (
 
   const notePlaying = (wantsToPlay: boolean) => {
     setState(({ hasPlayed }) => ({ wantsToPlay, hasPlayed: hasPlayed || wantsToPlay }));
-    if (getState().wantsToPlay) return takeFloor(pause);
+    if (wantsToPlay) return takeFloor(pause);
     leaveFloor(pause);
     saveIfMovedBy(1);
   };
