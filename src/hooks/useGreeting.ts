@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { openClip } from '@/services/audio/clip';
 import { soundPermit } from '@/services/audio/soundPermit';
 
-import { useIsInForeground } from './useDeviceState';
 import { useGuideVoice } from './useGuideVoice';
+import { useIsInView } from './useIsInView';
 import { usePreference } from './usePreference';
 import ambience from '../../assets/sounds/ambience.mp3';
 
@@ -16,8 +15,7 @@ export const useGreeting = (guidance: Guidance): void => {
   const { guide, hush } = useGuideVoice();
   const [isPermitted, setIsPermitted] = useState(false);
   const isMuted = usePreference('audioMuted');
-  const isFocused = useIsFocused();
-  const isAudible = useIsInForeground() && isFocused && isPermitted && !isMuted;
+  const isAudible = useIsInView() && isPermitted && !isMuted;
 
   useEffect(() => {
     void soundPermit.then(() => setIsPermitted(true));

@@ -4,7 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { sync } from '@/services/account/sync';
 import { refusalOf } from '@/services/backend';
 import { selectAccountId, selectIsAllSent } from '@/store/accountSelectors';
-import { useLearnerStore } from '@/store/learnerStore';
+import { hasEdits, useLearnerStore } from '@/store/learnerStore';
 import { whenIdle } from '@/utils/whenIdle';
 
 import { useServices } from './useServices';
@@ -40,7 +40,7 @@ export const useBackgroundSync = (): void => {
   const requestSync = useRequestSync();
   const unsentEdits = useLearnerStore(state => state.learner?.unsentEdits);
   useEffect(() => {
-    if (unsentEdits && Object.keys(unsentEdits).length > 0) requestSync();
+    if (unsentEdits && hasEdits(unsentEdits)) requestSync();
   }, [requestSync, unsentEdits]);
 };
 

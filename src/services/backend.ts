@@ -45,3 +45,8 @@ export class RefusedError extends Error {
 
 export const refusalOf = (error: unknown): Refusal | undefined =>
   error instanceof RefusedError ? error.refusal : undefined;
+
+/** Throws any other error on. */
+export const ignoreAccountGone = (error: unknown): void => {
+  if (refusalOf(error)?.reason !== 'accountGone') throw error;
+};

@@ -1,4 +1,4 @@
-import type { LearnerState } from './learnerStore';
+import { hasEdits, type LearnerState } from './learnerStore';
 
 /** The account that the learner is signed in to, or is being moved into. */
 export const selectAccountId = ({ learner }: LearnerState): string | undefined =>
@@ -6,5 +6,5 @@ export const selectAccountId = ({ learner }: LearnerState): string | undefined =
 
 export const selectIsAllSent = ({ learner, records }: LearnerState): boolean =>
   learner?.upgradingTo === null &&
-  Object.keys(learner.unsentEdits).length === 0 &&
+  !hasEdits(learner.unsentEdits) &&
   ![...records.values()].some(record => record.dirty);

@@ -23,6 +23,8 @@ const learnerSchema = z.object({
 
 export type Learner = z.infer<typeof learnerSchema>;
 
+export const hasEdits = (edits: Learner['unsentEdits']): boolean => Object.keys(edits).length > 0;
+
 /** All that the device keeps for one learner. */
 export interface LearnerState {
   learner: Learner | null;

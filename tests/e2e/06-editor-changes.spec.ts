@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
 import { SERVER } from './support/accounts';
 import { completedUpTo, itemsOf, lessonOf, watched } from './support/samples';
 import { test } from './support/test';
 import { sampleCatalog } from '../../dev/samples/catalog';
+import { privateProjectId } from '../../dev/stack/privateProject';
 
 const forEach = (collection, documents, fields) =>
   Object.fromEntries(documents.map(({ id }) => [`${collection}/${id}`, fields]));
@@ -30,7 +29,7 @@ test('a course with no published lesson says "coming soon", until one is publish
 test('a new deployment draws three houses, and a device that never reached it asks to connect', async ({
   openApp,
 }) => {
-  const catalog = { projectId: `demo-${randomUUID().slice(0, 8)}` };
+  const catalog = { projectId: privateProjectId() };
   const phone = await openApp({
     catalog,
     guest: {},

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, loseReplies, newNumber, onServer, SERVER } from './support/accounts';
+import { createAccount, loseReplies, onServer, SERVER } from './support/accounts';
 import { completed, completedUpTo } from './support/samples';
 import { test } from './support/test';
+import { randomPhone } from '../../dev/stack/createAccount';
 import { callFunction, latestCode, signIn } from '../support/emulator';
 
 const inPersianDigits = text => text.replace(/\d/g, digit => '۰۱۲۳۴۵۶۷۸۹'[digit]);
@@ -40,7 +41,7 @@ test('a number that is short or foreign gets an error that names the cause, and 
 test('a newcomer signs up in Persian digits with the code on screen, and stays signed in', async ({
   openApp,
 }) => {
-  const number = newNumber();
+  const number = randomPhone();
   const phone = await openApp();
   await phone.tap('language-ps', 'go-sign-up');
   await phone.requestCode(inPersianDigits(number.replace('+93', '0')));
@@ -67,7 +68,7 @@ test('a newcomer signs up in Persian digits with the code on screen, and stays s
 test('resending waits a minute, the number can be corrected, and five wrong codes start the long wait', async ({
   openApp,
 }) => {
-  const [mistyped, number] = [newNumber(), newNumber()];
+  const [mistyped, number] = [randomPhone(), randomPhone()];
   const phone = await openApp({ prepare: page => page.clock.install() });
   await phone.tap('language-en', 'go-login');
   await phone.requestCode(mistyped);
@@ -91,7 +92,7 @@ test('resending waits a minute, the number can be corrected, and five wrong code
 test('a server that is away gets a retry message, and the same code works when it is back', async ({
   openApp,
 }) => {
-  const number = newNumber();
+  const number = randomPhone();
   const phone = await openApp();
   await phone.tap('language-en', 'go-login');
   await phone.requestCode(number);
@@ -107,7 +108,7 @@ test('a server that is away gets a retry message, and the same code works when i
 test("creating an account puts a guest's three lessons and profile on the server", async ({
   openApp,
 }) => {
-  const number = newNumber();
+  const number = randomPhone();
   const phone = await startUpgrade(openApp, completedUpTo(3));
   await phone.enterCodeFor(number);
   await phone.expectSynced();
@@ -124,7 +125,7 @@ test("creating an account puts a guest's three lessons and profile on the server
 test('an upgrade that is cut off, then loses its reply, goes on by itself and asks nothing', async ({
   openApp,
 }) => {
-  const number = newNumber();
+  const number = randomPhone();
   const phone = await startUpgrade(openApp, completedUpTo(3));
   await phone.page.route('**/claimGuest', route => route.abort());
   await phone.enterCodeFor(number);
@@ -220,7 +221,7 @@ test('a phone that was off when its account was deleted clears its copy at launc
 test('deleting during an upgrade whose replies were lost removes the account from the server', async ({
   openApp,
 }) => {
-  const number = newNumber();
+  const number = randomPhone();
   const phone = await startUpgrade(openApp, completedUpTo(3));
   await loseReplies(phone.page, 'claimGuest', Infinity);
   await phone.enterCodeFor(number);
@@ -236,7 +237,7 @@ test('deleting during an upgrade whose replies were lost removes the account fro
 test('a sign-in that ends after a guest has taken the phone does not claim that guest', async ({
   openApp,
 }) => {
-  const number = newNumber();
+  const number = randomPhone();
   const phone = await openApp({ guest: { records: completedUpTo(3) } });
   await phone.tap('go-profile', 'log-out', 'go-sign-up');
   await phone.requestCode(number);

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { source as axeSource } from 'axe-core';
 
-import { newNumber } from './support/accounts';
 import { findLayoutFaults } from './support/layoutFaults';
 import { completedUpTo, resourceOf, watched } from './support/samples';
 import { test } from './support/test';
+import { randomPhone } from '../../dev/stack/createAccount';
 
 const eighty = phrase => phrase.repeat(8).slice(0, 80);
 const titles = {
@@ -84,7 +84,7 @@ const tour = async (phone, language, check) => {
   await check('Guest', 'guest-start');
   await phone.tap('back', 'go-sign-up', 'send-code');
   await check('Sign up', 'phone');
-  await phone.requestCode(newNumber());
+  await phone.requestCode(randomPhone());
   await phone.tap('sms');
   await check('Code', 'code');
 };

@@ -4,8 +4,9 @@ import { CALLS } from '@/domain/calls';
 import { profileDocumentSchema, profilePath } from '@/domain/serverDocuments';
 
 import { adminFirestore, callFunction, latestCode, readInbox, signIn } from '../support/emulator';
-import { otherThan, randomPhone } from './support/learner';
+import { otherThan } from './support/learner';
 import { outcomeOf, race, refusalOf } from './support/outcome';
+import { randomPhone } from '../../dev/stack/createAccount';
 
 const messagesTo = async phone => (await readInbox()).filter(({ to }) => to.startsWith(phone));
 

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/deployment';
-import { otherThan, randomPhone } from './support/learner';
+import { otherThan } from './support/learner';
 import { outcomeOf, refusalOf } from './support/outcome';
+import { randomPhone } from '../../dev/stack/createAccount';
 
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useIsInForeground } from '@/hooks/useDeviceState';
+import { useIsInView } from '@/hooks/useIsInView';
 import { useMediaSource } from '@/hooks/useMediaSource';
 
 import { OutOfReach } from './OutOfReach';
@@ -36,8 +35,7 @@ export const MediaPlayer = ({
 }: MediaPlayerProps) => {
   const source = useMediaSource(subject);
   const { uri, attempt, isOutOfReach, retry } = source;
-  const isFocused = useIsFocused();
-  const isInView = useIsInForeground() && isFocused;
+  const isInView = useIsInView();
   // Also true when a headset's button starts it while the screen is covered.
   const playsUnseen = useStore(playback.state, state => state.wantsToPlay && !isInView);
 

@@ -7,7 +7,7 @@ import { withDeadline } from '@/utils/deadline';
 
 import { dropSignIn, eraseFromDevice, leaveDevice } from './leave';
 import { sync } from './sync';
-import { refusalOf } from '../backend';
+import { ignoreAccountGone } from '../backend';
 
 import type { Services } from '../services';
 
@@ -49,10 +49,6 @@ export const logOut = async (services: Services): Promise<void> => {
   // Whatever does not get through stays on the device, and syncs when the learner returns.
   await withDeadline(sync(services), LAST_SYNC_MS).catch(() => undefined);
   await leaveDevice(services);
-};
-
-const ignoreAccountGone = (error: unknown) => {
-  if (refusalOf(error)?.reason !== 'accountGone') throw error;
 };
 
 /** The device is cleared only once the server has confirmed. A guest has nothing there. */

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import { useLearnerStore } from '@/store/learnerStore';
 
-import { refusalOf } from '../backend';
+import { ignoreAccountGone } from '../backend';
 import { activeLearner } from './activeLearner';
 import { eraseFromDevice } from './leave';
 import { syncAccount } from './syncAccount';
@@ -26,7 +26,7 @@ const syncSignedIn = async (services: Services) => {
   try {
     await syncAccount(server, uid);
   } catch (error) {
-    if (refusalOf(error)?.reason !== 'accountGone') throw error;
+    ignoreAccountGone(error);
     // Finishes the deletion, in case it was cut off. The device is cleared either way.
     await server.deleteAccount().catch(() => undefined);
     await eraseFromDevice(services, activeLearner(uid).learner.profile);

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 
 import { MAX_RECORDS_PER_MERGE } from '@/domain/calls';
 import { reconcile } from '@/domain/reconcile';
-import { saveLearner, saveRecords } from '@/store/learnerStore';
+import { hasEdits, saveLearner, saveRecords } from '@/store/learnerStore';
 
 import { activeLearner } from './activeLearner';
 
@@ -28,7 +28,7 @@ const pushProgress = async (server: AccountServer, uid: string) => {
 
 const pushProfile = async (server: AccountServer, uid: string) => {
   const sent = activeLearner(uid).learner.unsentEdits;
-  if (Object.keys(sent).length === 0) return;
+  if (!hasEdits(sent)) return;
   await server.updateProfile(sent);
   const { learner } = activeLearner(uid);
   if (learner.unsentEdits === sent) await saveLearner({ ...learner, unsentEdits: {} });

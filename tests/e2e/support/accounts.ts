@@ -1,26 +1,21 @@
-import { randomInt, randomUUID } from 'node:crypto';
-
 import { PORTS } from '../../../dev/stack/addresses';
-import { adminFirestore, callFunction, signIn } from '../../support/emulator';
+import { createAccountFrom } from '../../../dev/stack/createAccount';
+import { adminFirestore } from '../../support/emulator';
 
 export const SERVER = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/`);
 
-export const newNumber = () => `+9379${randomInt(1e6, 1e7)}`;
-
-/** An account with a complete profile and these records, made through the real callables. */
-export const createAccount = async (progress = []) => {
-  const number = newNumber();
-  const { idToken } = await signIn(number);
-  const profile = {
-    displayName: 'Holder',
-    age: 30,
-    provinceCode: 'AF-HER',
-    uiLanguage: 'en',
-    audioMuted: false,
-  };
-  await callFunction('claimGuest', { guestId: randomUUID(), profile, progress }, idToken);
-  return number;
-};
+/** An account with a complete profile and these records. */
+export const createAccount = (progress = []) =>
+  createAccountFrom({
+    profile: {
+      displayName: 'Holder',
+      age: 30,
+      provinceCode: 'AF-HER',
+      uiLanguage: 'en',
+      audioMuted: false,
+    },
+    progress,
+  });
 
 /** What the server holds for a number, with its records by lesson id. */
 export const onServer = async number => {

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { test as base, expect } from '@playwright/test';
 
 import { startMediaHost } from './mediaHost';
 import { Phone } from './phone';
 import { sampleCatalog } from '../../../dev/samples/catalog';
 import { storedGuest } from '../../../dev/samples/storedGuest';
+import { privateProjectId } from '../../../dev/stack/privateProject';
 import { adminFirestore, seedCatalog } from '../../support/emulator';
 
 const noteSounds = () => {
@@ -62,7 +61,7 @@ export const test = base.extend({
 
   /** A copy of the sample catalog that one test may edit as an editor would. */
   async catalog({}, provide) {
-    const projectId = `demo-${randomUUID().slice(0, 8)}`;
+    const projectId = privateProjectId();
     const db = adminFirestore(projectId);
     await seedCatalog(db, sampleCatalog);
     await provide({

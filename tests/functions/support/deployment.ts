@@ -8,6 +8,7 @@ import { test as base } from '@playwright/test';
 import { startRelay } from './relay';
 import { LOOPBACK, PORTS } from '../../../dev/stack/addresses';
 import { ADMIN_EMULATOR_ENV } from '../../../dev/stack/adminFirestore';
+import { privateProjectId } from '../../../dev/stack/privateProject';
 import { adminFirestore } from '../../support/emulator';
 
 import type { CallName, CallReply } from '@/domain/calls';
@@ -19,7 +20,7 @@ const startDeployment = (relay: Relay, settings: Settings) => {
   const env = {
     ...ADMIN_EMULATOR_ENV,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${PORTS.auth}`,
-    GCLOUD_PROJECT: `demo-${randomUUID().slice(0, 8)}`,
+    GCLOUD_PROJECT: privateProjectId(),
     SMTP_URL: `${relay.url}?requireTLS=false`,
     SMS_GATEWAY_ADDRESS: '{phone}@sms.example',
     SMS_FROM: 'codes@sender.example',

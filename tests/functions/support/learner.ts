@@ -1,11 +1,10 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { startProgress, type Progress } from '@/domain/progress';
 import { profilePath, progressPath } from '@/domain/serverDocuments';
 
+import { randomPhone } from '../../../dev/stack/createAccount';
 import { adminFirestore, callFunction, signIn } from '../../support/emulator';
-
-export const randomPhone = () => `+937${randomInt(10_000_000, 100_000_000)}`;
 
 export const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 
